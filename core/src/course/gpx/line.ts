@@ -1,0 +1,48 @@
+import { cumulativeM } from '../../geo/line';
+import type { Position } from '../../geo/point';
+import { linesOf } from '../../track/lines';
+import type { Track } from '../../track/model';
+import { thinTrack } from '../../track/thin';
+
+const SPACING_M = 8;
+/** A receiver's heights wobble, and every wobble would be timed as a climb. */
+const SMOOTHING_M = 60;
+
+function withSmoothHeights(line: Position[]): Position[] {
+    const alongM = cumulativeM(line);
+    const lengthM = alongM[line.length - 1];
+    return line.map(([lon, lat, eleM], index) => {
+        if (eleM === null) return [lon, lat, null];
+        const reachM = Math.min(SMOOTHING_M, alongM[index], lengthM - alongM[index]);
+        let first = index;
+        while (first > 0 && alongM[index] - alongM[first - 1] <= reachM) first--;
+        let sum = 0;
+        let count = 0;
+        for (let i = first; i < line.length && alongM[i] - alongM[index] <= reachM; i++) {
+            const heightM = line[i][2];
+            if (heightM === null) continue;
+            sum += heightM;
+            count++;
+        }
+        return [lon, lat, Math.round((sum / count) * 10) / 10];
+    });
+}
+
+/** An unbroken track as a line to follow. */
+export function lineToFollow(track: Track): Position[] {
+    return withSmoothHeights(linesOf(thinTrack([track.flat()], SPACING_M))[0]);
+}
+
+/** The share of a line's length over which heights are known. */
+export function heightCoverage(line: readonly Position[]): number {
+    const alongM = cumulativeM(line);
+    let coveredM = 0;
+    let before = -1;
+    line.forEach((position, index) => {
+        if (position[2] === null) return;
+        const gapM = alongM[index] - alongM[before];
+        if (before >= 0 && (before === index - 1 || gapM <= 2 * SMOOTHING_M)) coveredM += gapM;
+        before = index;
+    });
+    return coveredM / alongM[line.length - 1];
+}

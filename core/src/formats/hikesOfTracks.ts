@@ -1,0 +1,73 @@
+import { DAY_MS, HOUR_MS, japanDate, MINUTE_MS } from '../time/japanTime';
+import { stepM } from '../track/lines';
+import type { Track } from '../track/model';
+import type { FoundHike } from './found';
+import type { GpxTrack } from './gpx/model';
+
+/** A logger that is never cleared keeps years in one track; no hike rests this long. */
+export const LONGEST_REST_MS = 5 * DAY_MS;
+const NIGHT_MS = 22 * HOUR_MS;
+const RESUMES_WITHIN_M = 2000;
+const RIDES_WITHIN_M = 10_000;
+const BACK_AT_START_M = 300;
+
+/** What apps and loggers call a track that no one has named. */
+const UNNAMED = /^(track|untitled( path)?|active log|current track|トラック)?[\s#:\dTZ_/.-]*$/i;
+
+const firstOf = (track: Track) => track[0][0];
+const lastOf = (track: Track) => track[track.length - 1][track[track.length - 1].length - 1];
+
+function splitAtLongRests({ track, ...labels }: GpxTrack): GpxTrack[] {
+    const parts: Track[] = [];
+    for (const segment of track) {
+        const open = parts[parts.length - 1];
+        const restMs = open ? (segment[0].t ?? NaN) - (lastOf(open).t ?? NaN) : Infinity;
+        if (Math.abs(restMs) > LONGEST_REST_MS) parts.push([segment]);
+        else open.push(segment);
+    }
+    return parts.map((part) => ({ ...labels, track: part }));
+}
+
+/** Whether `next` is the way back, or the following day, of the hike so far. */
+function continues(hike: Track, next: Track): boolean {
+    const [end, start] = [lastOf(hike), firstOf(next)];
+    const apartM = stepM(end, start);
+    const resumes = apartM < RESUMES_WITHIN_M && stepM(firstOf(hike), end) > BACK_AT_START_M;
+    if (end.t === null || start.t === null) return resumes;
+    if (start.t < end.t - 5 * MINUTE_MS) return false;
+    if (japanDate(start.t) === japanDate(end.t)) return apartM < RIDES_WITHIN_M;
+    return resumes && start.t - end.t < NIGHT_MS;
+}
+
+/** 大岩山（往路） and 大岩山（復路） are 大岩山. */
+function sharedName(names: string[]): string | undefined {
+    const stems = new Set(
+        names.map((name) =>
+            name
+                .replace(/[\s_-]?([(（][^(（]*[)）]|[往復]路|\d日目|day ?\d+|#?\d{1,2})$/i, '')
+                .trim()
+        )
+    );
+    return (names.length > 1 && stems.size === 1 && [...stems][0]) || names[0];
+}
+
+/** Sorts a file's tracks into hikes. `fileTitle` names a hike that is the file's only one. */
+export function hikesOfTracks(tracks: GpxTrack[], fileTitle: string | null): FoundHike[] {
+    const hikes: { track: Track; names: Set<string>; notes: Set<string> }[] = [];
+    for (const { name, note, track } of tracks.flatMap(splitAtLongRests)) {
+        if (hikes.length === 0 || !continues(hikes[hikes.length - 1].track, track)) {
+            hikes.push({ track: [], names: new Set(), notes: new Set() });
+        }
+        const hike = hikes[hikes.length - 1];
+        for (const segment of track) hike.track.push(segment);
+        if (name && !UNNAMED.test(name)) hike.names.add(name);
+        if (note) hike.notes.add(note);
+    }
+    const fallback = hikes.length === 1 && fileTitle && !UNNAMED.test(fileTitle) ? fileTitle : null;
+    return hikes.map(({ track, names, notes }) => ({
+        row: null,
+        facts: { name: sharedName([...names]) ?? fallback, note: [...notes].join('\n\n') },
+        track,
+        written: null,
+    }));
+}

@@ -1,0 +1,55 @@
+import { Refusal } from '../refusal';
+import { splitDateTime } from './csv/dates';
+import { readLogbook } from './csv/readLogbook';
+import { readPoints } from './csv/readPoints';
+import { cellOf, readTable, type Table } from './csv/table';
+import type { DateOrder, HikeFile } from './found';
+import { readGpx } from './gpx/read';
+import { hikesOfTracks } from './hikesOfTracks';
+import type { Pacing } from './pacing';
+import { textOf, type SourceFile } from './sourceFile';
+
+const OTHER_FORMATS = /\.(xlsx?|numbers|ods|zip|gz|fit|tcx|km[lz]|pdf|jpe?g|png|heic)$/i;
+const ROWS_TO_JUDGE_BY = 50;
+
+/** Beside a track, a route is only the plan for it. */
+async function readGpxHikes(text: string, pacing: Pacing): Promise<HikeFile> {
+    const { name, tracks, routes } = await readGpx(text, pacing);
+    const lines =
+        tracks.length > 0 ? tracks : routes.map((route) => ({ ...route, track: [route.points] }));
+    if (lines.length === 0) throw new Refusal('logbook.errors.noTrack');
+    return { source: 'gpx', hikes: hikesOfTracks(lines, name), problems: [], dateQuestion: null };
+}
+
+/** A logbook may give each top's position. Unlike a track's, most of its rows start a new day. */
+function listsHikes({ columns, rows }: Table): boolean {
+    const days = rows
+        .slice(0, ROWS_TO_JUDGE_BY)
+        .map((row) => splitDateTime(cellOf(row, columns.date ?? columns.instant)));
+    const distinct = new Set(days.flatMap(({ day }) => (/:|^\d{10}/.test(day) ? [] : day))).size;
+    return !!columns.mountain || (!!columns.title && distinct > Math.max(1, days.length / 2));
+}
+
+async function readCsvHikes(text: string, dateOrder: DateOrder | undefined, pacing: Pacing) {
+    const table = readTable(text);
+    const { lat, lon } = table.columns;
+    const file =
+        lat && lon && !listsHikes(table)
+            ? await readPoints(table, { lat, lon }, dateOrder, pacing)
+            : await readLogbook(table, dateOrder, pacing);
+    if (file.hikes.length + file.problems.length === 0 && !file.dateQuestion) {
+        throw new Refusal('logbook.errors.csvNoRows');
+    }
+    return file;
+}
+
+/** The hikes in a GPX or CSV file. Some apps hand a file over without its extension. */
+export async function readHikeFile(
+    file: SourceFile,
+    { dateOrder, ...pacing }: Pacing & { dateOrder?: DateOrder } = {}
+): Promise<HikeFile> {
+    if (OTHER_FORMATS.test(file.name)) throw new Refusal('logbook.errors.otherFormat');
+    const text = await textOf(file);
+    const isXml = /\.gpx$/i.test(file.name) || /^\W*<(\?xml|gpx)/.test(text.slice(0, 64));
+    return isXml ? readGpxHikes(text, pacing) : readCsvHikes(text, dateOrder, pacing);
+}

@@ -1,0 +1,116 @@
+import { indexAtOrBefore, positionAlong } from '../geo/line';
+import { DAY_MS, japanDate, japanInstant, MINUTE_MS } from '../time/japanTime';
+import { sumClimb } from '../track/climb';
+import { minutesAt, type GuidedRoute } from './route';
+import type { Guidance } from './state';
+
+/**
+ * The planned pace counts as evidence too, for a third of the course time left and within these
+ * bounds, so that a slow first hill does not stretch a whole day.
+ */
+const PLANNED_PACE_MINUTES = { least: 30, most: 120 };
+const FASTEST_PACE = 0.4;
+const SLOWEST_PACE = 3;
+/** This near a planned night's stop, the hiker is at it. */
+const AT_NIGHT_STOP_M = 400;
+const SET_OFF_M = 100;
+
+/** Time taken over course time, rests left out. */
+export function observedPace(route: GuidedRoute, { observed, progress }: Guidance): number {
+    const { least, most } = PLANNED_PACE_MINUTES;
+    const leftMinutes = route.minutes[route.minutes.length - 1] - minutesAt(route, progress.atM);
+    const plannedMinutes = Math.min(most, Math.max(least, leftMinutes / 3));
+    const takenMinutes = route.plan.paceFactor * plannedMinutes + observed.movingMs / MINUTE_MS;
+    const pace = takenMinutes / (plannedMinutes + Math.max(0, observed.courseMinutes));
+    return Math.min(SLOWEST_PACE, Math.max(FASTEST_PACE, pace));
+}
+
+/** When the hiker will be `atM` along the route, going on now with no rest. */
+export function arrivalAt(route: GuidedRoute, state: Guidance, atM: number, now: number): number {
+    const minutes = Math.max(0, minutesAt(route, atM) - minutesAt(route, state.progress.atM));
+    return now + Math.round(minutes * observedPace(route, state) * MINUTE_MS);
+}
+
+export function todaysLeg({ legs }: GuidedRoute, { progress, sleptAtM }: Guidance) {
+    const doneM = Math.max(
+        progress.atM - AT_NIGHT_STOP_M,
+        (sleptAtM ?? -Infinity) + AT_NIGHT_STOP_M
+    );
+    return legs.find((leg) => leg.endM > doneM) ?? legs[legs.length - 1];
+}
+
+/** When the hiker reached the planned night's stop, if they are still there and have not slept. */
+export function stayingSince(route: GuidedRoute, state: Guidance): number | null {
+    if (route.legs.length === 1) return null;
+    const { nightId, endM } = todaysLeg(route, state);
+    if (nightId === null || Math.abs(state.progress.atM - endM) > SET_OFF_M) return null;
+    return state.reached[nightId]?.at ?? null;
+}
+
+/** A tick by hand may be a slip, and must not switch any warning off. */
+export const hasArrived = ({ plan: { course } }: GuidedRoute, { reached }: Guidance) =>
+    reached[course.checkpoints[course.checkpoints.length - 1].id]?.byHand === false;
+
+/** The first time after `since` that the clock shows this. */
+export function nextTimeOf(clock: string, since: number): number {
+    const at = japanInstant(japanDate(since), clock);
+    return at > since ? at : at + DAY_MS;
+}
+
+/** When each checkpoint will be reached, with no rest but the planned nights. */
+function expectedTimes(route: GuidedRoute, state: Guidance, now: number): number[] {
+    const { endM } = todaysLeg(route, state);
+    const since = stayingSince(route, state);
+    let nightsMs = 0;
+    return route.plan.course.checkpoints.map(({ id }, i) => {
+        const atM = route.checkpointsM[i];
+        const at = arrivalAt(route, state, atM, now) + nightsMs;
+        const start = route.plan.schedule[id]?.nextDayStart;
+        if (start && atM === endM && since !== null) {
+            nightsMs += Math.max(0, nextTimeOf(start, since) - at);
+        } else if (start && atM >= Math.max(endM, state.progress.atM)) {
+            nightsMs += nextTimeOf(start, at) - at;
+        }
+        return at;
+    });
+}
+
+/** The first checkpoint ahead of the hiker and of all that they have reached; past the last if none. */
+export function nextCheckpointIndex(route: GuidedRoute, { reached, progress }: Guidance): number {
+    const { checkpoints } = route.plan.course;
+    const last = checkpoints.length - 1;
+    const isAhead = (i: number) =>
+        !reached[checkpoints[i].id] && (i === last || route.checkpointsM[i] > progress.atM);
+    let next = checkpoints.length;
+    while (next > 1 && isAhead(next - 1)) next--;
+    return next;
+}
+
+/** What lies ahead, for the screen and the lock screen. */
+export function outlookOf(route: GuidedRoute, state: Guidance, now: number) {
+    const { line, alongM, lengthM, checkpointsM, plan } = route;
+    const atM = hasArrived(route, state) ? lengthM : state.progress.atM;
+    const nextIndex = nextCheckpointIndex(route, state);
+    const expected = expectedTimes(route, state, now);
+    const stops = plan.course.checkpoints.map((checkpoint, i) => ({
+        checkpoint,
+        plannedAt: plan.schedule[checkpoint.id]?.at ?? null,
+        reachedAt: state.reached[checkpoint.id] ? state.reached[checkpoint.id].at : null,
+        expectedAt: i < nextIndex ? null : expected[i],
+        aheadM: Math.max(0, checkpointsM[i] - atM),
+    }));
+    const vertex = indexAtOrBefore(alongM, atM);
+    const ahead = [positionAlong(line, alongM, atM), ...line.slice(vertex + 1)];
+    const { endM } = todaysLeg(route, state);
+    return {
+        stops,
+        next: nextIndex < stops.length ? stops[nextIndex] : null,
+        /** The last vertex of the route that the hiker has passed. */
+        vertex,
+        remainingM: lengthM - atM,
+        remainingGainM: sumClimb(ahead.map((position) => position[2]))?.gainM ?? null,
+        dayEndsAt: arrivalAt(route, state, endM, now),
+        endsToday: endM === lengthM,
+        pace: observedPace(route, state),
+    };
+}

@@ -1,0 +1,154 @@
+import type { Checkpoint, Course } from '../course/model';
+import { joinCourses, reverseCourse, sliceCourse, withDetour } from '../course/splice';
+import { cumulativeM, indexAtOrBefore } from '../geo/line';
+import { distanceM, type Position } from '../geo/point';
+import type { Passage } from '../record/model';
+import { MINUTE_MS } from '../time/japanTime';
+import { linesOf } from '../track/lines';
+import type { Track } from '../track/model';
+import { walkedParts } from '../track/rides';
+import { SAME_VISIT_M } from './advance';
+import { rearmed } from './daylight';
+import { ON_ROUTE } from './deviation';
+import { indexLine, passesNear } from './passes';
+import type { HikePlan } from './plan';
+import { progressFrom } from './progress';
+import type { GuidedRoute } from './route';
+import type { Guidance } from './state';
+
+/** A wider gap is a ride or a lost signal. A straight line across it could lead over a cliff. */
+const WIDEST_GAP_M = 150;
+const SAME_TRAIL_M = 12;
+/** A shorter loop that comes back this close is a switchback. */
+const SHORTEST_LOOP_M = 200;
+
+/** Planned against actual, for each checkpoint that the hike has had. */
+export function passagesOf(
+    plan: HikePlan,
+    { reached }: Guidance,
+    checkpoints = plan.course.checkpoints
+): Passage[] {
+    const rows = checkpoints.map(({ id, name, kind }) => ({
+        checkpointId: id,
+        name,
+        kind,
+        plannedAt: plan.schedule[id]?.at ?? null,
+        at: reached[id]?.at ?? null,
+    }));
+    const tells = ({ name, kind, plannedAt, at }: Passage) =>
+        plannedAt !== null || (at !== null && (name !== null || kind !== 'waypoint'));
+    return [...plan.earlier, ...rows.filter(tells)];
+}
+
+/** The plan on another course. Checkpoints that stay keep their times, and new ones get new ids. */
+export function withCourse(plan: HikePlan, state: Guidance, course: Course): HikePlan {
+    const revision = plan.revision + 1;
+    const before = plan.course.checkpoints;
+    const checkpoints = course.checkpoints.map((checkpoint) => {
+        const { id, lat, lon } = checkpoint;
+        const stays = before.some((old) => old.id === id && old.lat === lat && old.lon === lon);
+        return stays ? checkpoint : { ...checkpoint, id: `${revision}:${id}` };
+    });
+    const dropped = before.filter((old) => !checkpoints.some(({ id }) => id === old.id));
+    return {
+        ...plan,
+        revision,
+        course: { ...course, checkpoints },
+        sideTrips: [],
+        earlier: passagesOf(plan, state, dropped),
+    };
+}
+
+/** Guidance starts afresh `atM` along a new route, and weighs its finish against the sunset again. */
+export function onNewRoute(state: Guidance, atM: number): Guidance {
+    const { day } = state;
+    return {
+        ...state,
+        progress: progressFrom(atM),
+        turnM: atM,
+        wrongWay: false,
+        turnedBackAt: null,
+        deviation: ON_ROUTE,
+        sleptAtM: atM === 0 ? null : state.sleptAtM,
+        offeredTripId: null,
+        day: day && rearmed(day),
+    };
+}
+
+/** A side trip from a summit or hut brings that place with it. One checkpoint a visit is enough. */
+function withoutEchoes(course: Course, isNew: (checkpoint: Checkpoint) => boolean): Course {
+    const alongM = cumulativeM(course.line);
+    const sameVisit = (a: Checkpoint, b: Checkpoint) =>
+        a.name === b.name &&
+        a.kind === b.kind &&
+        alongM[b.lineIndex] - alongM[a.lineIndex] <= SAME_VISIT_M;
+    const checkpoints = [...course.checkpoints];
+    for (let i = checkpoints.length - 2; i > 0; i--) {
+        const [before, stop, after] = checkpoints.slice(i - 1, i + 2);
+        if (isNew(stop) && (sameVisit(before, stop) || sameVisit(stop, after))) {
+            checkpoints.splice(i, 2, { ...after, segMinutes: stop.segMinutes + after.segMinutes });
+        }
+    }
+    return { ...course, checkpoints };
+}
+
+/** The course with a side trip put in. For a hiker already past the branch, it starts by going back. */
+export function extendedBy(
+    route: GuidedRoute,
+    state: Guidance,
+    trip: HikePlan['sideTrips'][number]
+) {
+    const { course } = route.plan;
+    const here = indexAtOrBefore(route.alongM, state.progress.atM);
+    let { detour } = trip;
+    if (here > trip.lineIndex) {
+        const overshot = sliceCourse(course, trip.lineIndex, here);
+        detour = joinCourses(joinCourses(reverseCourse(overshot), detour), overshot);
+    }
+    const checkpoints = detour.checkpoints.map((stop) => ({
+        ...stop,
+        id: `${trip.id}/${stop.id}`,
+    }));
+    const fork = Math.max(here, trip.lineIndex);
+    const extended = withDetour(course, fork, { ...detour, checkpoints });
+    return {
+        course: withoutEchoes(
+            extended,
+            ({ id }) => !course.checkpoints.some((old) => old.id === id)
+        ),
+        fromM: Math.min(state.progress.atM, route.alongM[fork]),
+        // A top before the branch has to be left that much sooner.
+        turnBacks: route.plan.turnBacks.map(({ checkpointId, at }) => ({
+            checkpointId,
+            at: course.checkpoints.some(
+                ({ id, lineIndex }) => id === checkpointId && lineIndex <= fork
+            )
+                ? at - Math.round(trip.extraMinutes * route.plan.paceFactor) * MINUTE_MS
+                : at,
+        })),
+    };
+}
+
+/** The end of a track, back to its last wide gap. */
+function lastWalk(track: Track): Position[] {
+    const walked = linesOf(walkedParts(track)).flat();
+    let first = walked.length - 1;
+    while (first > 0 && distanceM(walked[first - 1], walked[first]) < WIDEST_GAP_M) first--;
+    return walked.slice(first);
+}
+
+/** A walked track backwards, without the parts that went somewhere and came back. */
+export function wayBack(track: Track): Position[] {
+    const walked = lastWalk(track);
+    if (walked.length < 2) return walked;
+    const indexed = indexLine(walked);
+    const way: Position[] = [];
+    for (let i = walked.length - 1; i >= 0; i--) {
+        way.push(walked[i]);
+        const firstM = passesNear(indexed, walked[i], SAME_TRAIL_M)[0]?.atM ?? Infinity;
+        if (indexed.alongM[i] - firstM > SHORTEST_LOOP_M) {
+            i = Math.min(i, indexAtOrBefore(indexed.alongM, firstM) + 1);
+        }
+    }
+    return way;
+}
