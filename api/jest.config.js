@@ -1,0 +1,6 @@
+module.exports = {
+    preset: 'ts-jest',
+    testMatch: ['**/*.spec.ts'],
+    roots: ['src', 'test'],
+    testTimeout: 30_000,
+};
