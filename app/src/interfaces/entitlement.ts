@@ -1,0 +1,5 @@
+export interface Entitlement {
+    pro: boolean;
+    purchasedAt: number | null;
+    receiptId: string | null;
+}

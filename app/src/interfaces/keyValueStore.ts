@@ -1,0 +1,7 @@
+/** Small values only: Android allows about 2 MB for one and 6 MB in all. */
+export interface KeyValueStore {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+    getAllKeys(): Promise<readonly string[]>;
+}

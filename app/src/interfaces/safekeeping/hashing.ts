@@ -1,0 +1,3 @@
+export interface Hashing {
+    sha256(bytes: Uint8Array): Promise<ArrayBuffer>;
+}

@@ -1,0 +1,62 @@
+import { bilingual } from '../bilingual';
+
+export const credits = bilingual(
+    {
+        title: 'Credits',
+        detail: 'Maps, data and open-source software',
+        groups: {
+            maps: 'Maps and heights',
+            trails: 'Trails and courses',
+            places: 'Mountains and places',
+            weather: 'Weather',
+            design: 'Type and icons',
+            software: 'Open-source software',
+        },
+        sources: {
+            gsiTiles: 'Map tiles: Geospatial Information Authority of Japan (GSI)',
+            gsiHeights: 'Heights: GSI',
+            osm: 'Trails, trailheads, huts and some summits',
+            gsiRoads: 'Paths and roads: GSI',
+            grading: 'Published course times and grades',
+            gsiNames: 'Names and summit heights: GSI',
+            mountainNames: 'Readings and summit positions',
+            wikipedia: 'Peak lists',
+            kongo: 'Peak list data',
+            openMapTiles: 'Places',
+            mlit: 'Bus stops and prefectures: MLIT',
+            stations: 'Railway stations',
+            jma: 'Forecasts and volcanoes: Japan Meteorological Agency',
+            font: 'Typeface',
+            icons: 'Icons',
+        },
+    },
+    {
+        title: '出典とライセンス',
+        detail: '地図・データ・オープンソースソフトウェア',
+        groups: {
+            maps: '地図と標高',
+            trails: '登山道とコース',
+            places: '山と施設',
+            weather: '気象',
+            design: '書体とアイコン',
+            software: 'オープンソースソフトウェア',
+        },
+        sources: {
+            gsiTiles: '地図：国土地理院',
+            gsiHeights: '標高：国土地理院',
+            osm: '登山道・登山口・山小屋・一部の山頂',
+            gsiRoads: '徒歩道・道路：国土地理院',
+            grading: '公表コースタイムと難易度',
+            gsiNames: '山名と山頂の標高：国土地理院',
+            mountainNames: '山名の読みと山頂の位置',
+            wikipedia: '山リスト',
+            kongo: '山リストのデータ',
+            openMapTiles: '施設',
+            mlit: 'バス停と都道府県：国土交通省',
+            stations: '鉄道駅',
+            jma: '予報と火山：気象庁',
+            font: '書体',
+            icons: 'アイコン',
+        },
+    }
+);
