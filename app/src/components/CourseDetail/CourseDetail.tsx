@@ -1,0 +1,121 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { Course } from '@yamashiori/core/course/model';
+import { boundsOf } from '@yamashiori/core/geo/bounds';
+import type { Position } from '@yamashiori/core/geo/point';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useServices } from '../../providers/ServicesProvider';
+import { useWording } from '../../providers/WordingProvider';
+import type { ScreenProps } from '../../routes';
+import { useCourseQuery, useMountainQuery } from '../../store/catalog.queries';
+import { space } from '../../theme/tokens';
+import { Button } from '../Button/Button';
+import { IconButton } from '../Button/IconButton';
+import { Card } from '../Card/Card';
+import { AwaitingCatalog } from '../CourseList/AwaitingCatalog';
+import { CourseTags } from '../CourseList/CourseTags';
+import { MountainNotices } from '../CourseList/MountainNotices';
+import { ElevationProfile } from '../ElevationProfile/ElevationProfile';
+import { useAction } from '../Feedback/useAction';
+import { CourseFigures } from '../Figures/Figures';
+import { Column } from '../Layout/Layout';
+import { DetailScreen } from '../Screen/DetailScreen';
+import { Text } from '../Text/Text';
+import { TrailMap } from '../TrailMap/TrailMap';
+import { CheckpointList } from './CheckpointList';
+import { CourseHazards } from './CourseHazards';
+import { Provenance } from './Provenance';
+
+function LoadedCourse({
+    course,
+    route,
+    navigation,
+}: ScreenProps<'CourseDetail'> & { course: Course }) {
+    const { courseId, changed } = route.params;
+    const { t, names } = useWording();
+    const { draftPlan } = useServices();
+    const { data: mountain } = useMountainQuery(course.mountainId ?? skipToken);
+    const [cursor, setCursor] = useState<Position | null>(null);
+    const bounds = useMemo(() => boundsOf(course.line), [course]);
+    const firstPaintDone = useDeferredValue(true, false);
+    const plan = useAction(async () => {
+        await draftPlan.begin(course);
+        navigation.navigate('PlanEditor');
+    });
+    return (
+        <DetailScreen
+            pinned
+            picture={
+                <TrailMap
+                    bounds={bounds}
+                    route={course}
+                    cursor={cursor}
+                    inset={{ bottom: space.l }}
+                />
+            }
+            actions={
+                mountain && (
+                    <IconButton
+                        icon="weather-partly-cloudy"
+                        label={t('climb.weather')}
+                        onPress={() => navigation.navigate('Weather', { mountainId: mountain.id })}
+                    />
+                )
+            }
+            footer={<Button title={t('climb.plan')} busy={plan.busy} onPress={plan.run} />}
+        >
+            <Card>
+                <Column>
+                    <Text type="section">{names.courseTitle(course)}</Text>
+                    <Text type="strong" color="heading">
+                        {names.course(course)}
+                    </Text>
+                </Column>
+                <CourseTags course={course} />
+                <CourseFigures course={course} />
+                {firstPaintDone && (
+                    <>
+                        <ElevationProfile line={course.line} height={84} onCursor={setCursor} />
+                        {course.difficulty && (
+                            <Text type="small">{t(`climb.gradeMeaning.${course.difficulty}`)}</Text>
+                        )}
+                        <Provenance publisher={course.publisher} />
+                    </>
+                )}
+            </Card>
+            {firstPaintDone && (
+                <>
+                    <CourseHazards course={course} />
+                    {mountain && <MountainNotices mountain={mountain} />}
+                    <Button
+                        kind="outline"
+                        icon="call-split"
+                        title={t('climb.changeDescent')}
+                        onPress={() => navigation.navigate('ChangeDescent', { courseId, course })}
+                    />
+                    {changed && (
+                        <Button
+                            kind="plain"
+                            icon="undo"
+                            title={t('climb.originalDescent')}
+                            onPress={() => navigation.setParams({ changed: undefined })}
+                        />
+                    )}
+                    <Card title={t('climb.checkpoints')}>
+                        <CheckpointList course={course} />
+                    </Card>
+                </>
+            )}
+        </DetailScreen>
+    );
+}
+
+export function CourseDetail(props: ScreenProps<'CourseDetail'>) {
+    const { courseId, changed } = props.route.params;
+    const query = useCourseQuery(courseId);
+    const course = changed ?? query.currentData;
+    return course ? (
+        <LoadedCourse key={course.id} course={course} {...props} />
+    ) : (
+        <AwaitingCatalog query={query} />
+    );
+}

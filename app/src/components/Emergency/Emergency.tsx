@@ -1,0 +1,57 @@
+import { Linking } from 'react-native';
+import { useServices } from '../../providers/ServicesProvider';
+import { useWording } from '../../providers/WordingProvider';
+import { useAccessQuery, useHikeQuery } from '../../store/hike.queries';
+import { Button } from '../Button/Button';
+import { Card } from '../Card/Card';
+import { Pending } from '../Feedback/Pending';
+import { useAction } from '../Feedback/useAction';
+import { accessNeeds } from '../Hike/accessNeeds';
+import { AllowButton } from '../Hike/AllowButton';
+import { useSensor } from '../Hike/useSensor';
+import { Notice } from '../Notice/Notice';
+import { Screen } from '../Screen/Screen';
+import { Text } from '../Text/Text';
+import { PositionCard } from './PositionCard';
+
+export function Emergency() {
+    const { t } = useWording();
+    const access = useAccessQuery(undefined, { refetchOnMountOrArgChange: true }).data;
+    const location = access && accessNeeds(access)[0];
+    const lastOfHike = useHikeQuery().data?.guidance.fix;
+    const fix = useSensor(useServices().adapters.positions.watch) ?? lastOfHike;
+    const call = useAction((number: string) => Linking.openURL(`tel:${number}`));
+    return (
+        <Screen title={t('hike.emergency.title')}>
+            {location?.lack && (
+                <Notice
+                    tone="danger"
+                    title={t('hike.access.location')}
+                    message={t(`hike.access.${location.lack}`)}
+                >
+                    <AllowButton need={location} />
+                </Notice>
+            )}
+            {fix && <PositionCard fix={fix} />}
+            {!fix && !location?.lack && (
+                <Card title={t('hike.emergency.position')}>
+                    <Text>{t('hike.emergency.locating')}</Text>
+                    <Pending />
+                </Card>
+            )}
+            <Button
+                gloved
+                icon="phone"
+                title={t('hike.emergency.police')}
+                onPress={() => call.run('110')}
+            />
+            <Button
+                gloved
+                icon="phone"
+                title={t('hike.emergency.ambulance')}
+                onPress={() => call.run('119')}
+            />
+            <Notice message={t('hike.emergency.advice')} />
+        </Screen>
+    );
+}

@@ -1,0 +1,25 @@
+import type { PropsWithChildren } from 'react';
+import { tripLength } from '../../locales/describePlan';
+import { useWording } from '../../providers/WordingProvider';
+import { Row } from '../Layout/Layout';
+import { Tag } from '../Tag/Tag';
+
+export function PlanTags({
+    days,
+    saved,
+    children,
+}: PropsWithChildren<{ days: number; saved: boolean }>) {
+    const wording = useWording();
+    const { t } = wording;
+    return (
+        <Row wrap gap="xs">
+            <Tag title={tripLength(days, wording)} />
+            {saved ? (
+                <Tag tone="good" icon="check" title={t('planning.editor.saved')} />
+            ) : (
+                <Tag icon="pencil-outline" title={t('planning.editor.notSaved')} />
+            )}
+            {children}
+        </Row>
+    );
+}

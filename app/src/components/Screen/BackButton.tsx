@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWording } from '../../providers/WordingProvider';
+import { IconButton } from '../Button/IconButton';
+
+export function BackButton({ gloved }: { gloved?: boolean }) {
+    const navigation = useNavigation();
+    const { t } = useWording();
+    return (
+        <IconButton
+            icon="chevron-left"
+            label={t('common.back')}
+            gloved={gloved}
+            onPress={navigation.goBack}
+        />
+    );
+}

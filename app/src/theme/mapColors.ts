@@ -1,0 +1,22 @@
+/** The survey's map is light in both themes, so what is drawn on it is the same in both. */
+export const mapColors = {
+    ground: '#EEF1E6',
+    halo: '#FFFFFF',
+    plate: '#FFFFFFE6',
+    ink: '#1B2A30',
+    summit: '#5C3A1E',
+    lodging: '#B4451F',
+    trailhead: '#1D7A46',
+    transport: '#3D5A98',
+    water: '#0B78B5',
+    path: '#C8372D',
+    paved: '#4F5B66',
+    forest_road: '#96690F',
+    chain: '#7A35B8',
+    expert: '#FFB000',
+    closed: '#1A1A1A',
+    track: '#2A1B8F',
+    hiker: '#1457D9',
+    area: '#207665',
+    climbed: '#2A9D87',
+};
