@@ -1,0 +1,4 @@
+/** The bytes at a `blob:` or `data:` address. */
+export async function readUri(uri: string): Promise<Uint8Array> {
+    return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
