@@ -33,7 +33,7 @@ test.describe('with the real server', () => {
             await expect(hiker.text('Nagano, Central Region')).toBeVisible();
             await expect(
                 hiker
-                    .text(/Matsumoto \(610 m\), not the summit. The summit is 2,247 m higher/)
+                    .text(/Matsumoto \(610\sm\), not the summit. The summit is 2,247\sm higher/)
                     .first()
             ).toBeVisible();
         } finally {

@@ -13,7 +13,7 @@ test('acceptance 1: a fresh install in airplane mode lists courses with four fig
 }) => {
     await hiker.launch({ offline: true });
     await openCourses(hiker, 'ﾔﾘｶﾞﾀｹ');
-    await expect(hiker.text(/槍ヶ岳 · .*Nagano.* · 3,180 m/)).toBeVisible();
+    await expect(hiker.text(/槍ヶ岳 · .*Nagano.* · 3,180\sm/)).toBeVisible();
     expect(await courseRows(hiker).count()).toBeGreaterThan(1);
     for (const row of await courseRows(hiker).all()) {
         await expect(row.getByRole('group')).toHaveText([
@@ -63,5 +63,5 @@ test('a course shows its checkpoints, its source and the point touched on its pr
     await expect(hiker.text(/closures as of/)).toBeVisible();
     await expect(hiker.text(/槍沢ロッ/)).toHaveCount(2);
     await hiker.field(/^Elevation profile/).click();
-    await expect(hiker.text(/^[\d.]+ km · [23],\d{3} m$/)).toBeVisible();
+    await expect(hiker.text(/^[\d.]+\skm · [23],\d{3}\sm$/)).toBeVisible();
 });

@@ -29,7 +29,7 @@ test('a hiker brings in tracks and a spreadsheet at once, and is asked what is u
 
     await expect(recordCards(hiker)).toHaveText([
         /20 Jul 2025.*Draft.*Dawn walk/,
-        /3 Aug 2024.*Kiso.*8\.5 km/,
+        /3 Aug 2024.*Kiso.*8\.5\skm/,
         /4 May 2023/,
         /5 Jun 2022/,
     ]);
@@ -40,7 +40,7 @@ test('a hiker brings in tracks and a spreadsheet at once, and is asked what is u
 test('a hiker sees which 雲取山 was taken, and changes it for one row', async ({ hiker }) => {
     await hiker.launch();
     await pickForImport(hiker, { 'log.csv': '日付,山名\n2023/5/4,雲取山\n2024/8/3,雲取山' });
-    await hiker.tap(/Tokyo.*2,017 m.*Change/);
+    await hiker.tap(/Tokyo.*2,017\sm.*Change/);
     await hiker.tap('Choose row by row');
     await hiker.tap(/Kyoto/);
     await expect(hiker.button(/Change$/)).toHaveText([/Kyoto/, /Tokyo/]);

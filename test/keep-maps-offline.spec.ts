@@ -9,7 +9,7 @@ const savedZooms = (hiker: Hiker) => hiker.backstage(({ phone }) => phone.files.
 async function chooseMountain(hiker: Hiker, name: string) {
     await hiker.field('Download by mountain name').fill(name);
     await hiker.tap(new RegExp(name));
-    await expect(hiker.text(/^About [\d.]+ MB$/)).toBeVisible();
+    await expect(hiker.text(/^About [\d.]+\sMB$/)).toBeVisible();
 }
 
 test('acceptance 3: planning a course opens the editor, and its map becomes ready', async ({

@@ -36,7 +36,7 @@ test('ticks climbed peaks in a list and on its map', async ({ hiker }) => {
     await expect(hiker.text('None climbed yet')).toBeVisible();
     await hiker.field('Search this list').fill('たかおさん');
     await hiker.tap('Search all mountains');
-    await hiker.tap(/^Takao.*599 m/);
+    await hiker.tap(/^Takao.*599\sm/);
     await hiker.tap('Climb this mountain');
     await expect(hiker.text('Course time').first()).toBeVisible();
 });
@@ -62,7 +62,7 @@ test('charts months and years, and a personal best opens its record', async ({ h
         '16.5px'
     );
 
-    await hiker.tap(/^Longest 8.7 mi/);
+    await hiker.tap(/^Longest 8.7\smi/);
     await expect(hiker.text('Turned back in fog')).toBeVisible();
     await hiker.tap('Back');
     await hiker.tap(/^All mountains/);

@@ -109,7 +109,7 @@ export const achievements = bilingual(
                 highest: '最高標高',
                 longest: '最長距離',
                 mostGain: '最大のぼり',
-                longestTime: '最長行動時間',
+                longestTime: '最長歩行時間',
             },
             summitRate: '登頂率',
             summitRateDetail: '目指した{{attempts}}座のうち{{summits}}座に登頂',

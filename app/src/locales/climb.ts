@@ -91,7 +91,7 @@ export const climb = bilingual(
         source: { standard: '標準コース', generated: '自動作成', custom: '自作', gpx: 'GPX' },
         grade: '難易度{{grade}}',
         ungraded: '難易度未評価',
-        expert: '熟達者向け',
+        expert: '上級者向け',
         overnight: '宿泊が一般的',
         gradeMeaning: {
             A: '難易度A：よく整備された道で、転落の危険は小さめです。',
@@ -108,8 +108,8 @@ export const climb = bilingual(
         originalDescent: '元の下山先に戻す',
         plan: 'このコースで計画する',
         published:
-            'コースタイムと難易度は{{publisher}}、距離と標高差は本アプリのルートによります。',
-        estimated: 'コースタイム（夏山・休憩なし）、距離、標高差は本アプリの推定です。',
+            'コースタイムと難易度は{{publisher}}、距離とのぼりは本アプリのルートによります。',
+        estimated: 'コースタイム（夏山・休憩なし）、距離、のぼりは本アプリの推定です。',
         dataAge: '登山道は{{from}}〜{{to}}年、通行規制は{{closures}}時点の情報です。',
     }
 );

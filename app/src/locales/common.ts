@@ -34,9 +34,9 @@ export const common = bilingual(
             height: 'Height',
         },
         duration: {
-            minutes: '{{minutes}} min',
-            hours: '{{hours}} h',
-            hoursAndMinutes: '{{hours}} h {{minutes}} min',
+            minutes: '{{minutes}}\u00a0min',
+            hours: '{{hours}}\u00a0h',
+            hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
         },
         datePatterns: { full: 'ddd D MMM YYYY', day: 'ddd D MMM', month: 'MMMM YYYY' },
         places: {
@@ -106,7 +106,7 @@ export const common = bilingual(
             gain: 'のぼり',
             loss: 'くだり',
             constant: 'コース定数',
-            movingTime: '行動時間',
+            movingTime: '歩行時間',
             height: '標高',
         },
         duration: {

@@ -1,4 +1,5 @@
 import type { HikeRecord, RecordMountain } from '@yamashiori/core/record/model';
+import { toPlainText } from './quantities';
 import type { Wording } from './wording';
 
 const MOST_MOUNTAINS_NAMED = 5;
@@ -54,7 +55,7 @@ export function postText(record: HikeRecord, wording: Wording): string {
     const story = named.length === 0 ? 'untitled' : summits.length > 0 ? 'climbed' : 'walked';
     const summitAt = summits.length === 1 && summits[0].summitAt;
     const tags = [t('media.post.tag'), ...named.map(names.mountain), t('common.appName')];
-    return [
+    const lines = [
         t(`media.post.${story}`, {
             date: format.date(record.date),
             mountains: names.list([...new Set(named.map(withHeight))]),
@@ -64,7 +65,6 @@ export function postText(record: HikeRecord, wording: Wording): string {
             .map(({ label, value }) => `${label} ${value}`)
             .join(' / '),
         [...new Set(tags)].map((tag) => `#${tag.replace(NOT_IN_A_TAG, '')}`).join(' '),
-    ]
-        .filter(Boolean)
-        .join('\n');
+    ];
+    return toPlainText(lines.filter(Boolean).join('\n'));
 }

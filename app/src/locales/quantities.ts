@@ -21,6 +21,14 @@ function number(value: number, decimals: 0 | 1 = 0): string {
     return NUMBER_FORMATS[decimals].format(Number(value.toFixed(decimals)) + 0);
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Joins `amount` and `unit` with a no-break space, so that they stay on one line. */
+export const joinUnit = (amount: string, unit: string) => `${amount}${NO_BREAK_SPACE}${unit}`;
+
+/** Replaces no-break spaces with ASCII spaces, for text that is sent to another app. */
+export const toPlainText = (text: string) => text.replaceAll(NO_BREAK_SPACE, ' ');
+
 function splitMinutes(total: number) {
     const whole = Math.round(total);
     return { hours: Math.floor(whole / 60), minutes: whole % 60 };
@@ -36,15 +44,17 @@ export function quantityFormats(t: Translate, units: Units) {
         distanceUnit: long,
         heightUnit: short,
         number,
-        distance: ifKnown((metres) => `${number(metres / long.metres, 1)} ${long.symbol}`),
+        distance: ifKnown((metres) => joinUnit(number(metres / long.metres, 1), long.symbol)),
         /** A height, or a distance of a few hundred metres at most. */
-        height: ifKnown((metres) => `${number(metres / short.metres)} ${short.symbol}`),
+        height: ifKnown((metres) => joinUnit(number(metres / short.metres), short.symbol)),
         constant: ifKnown((constant) => number(constant, 1)),
         temperature: ifKnown((celsius) =>
-            units === 'metric' ? `${number(celsius)} °C` : `${number(celsius * 1.8 + 32)} °F`
+            units === 'metric'
+                ? joinUnit(number(celsius), '°C')
+                : joinUnit(number(celsius * 1.8 + 32), '°F')
         ),
         percent: ifKnown((percent) => `${number(percent)}%`),
-        megabytes: ifKnown((bytes) => `${number(bytes / 1e6, 1)} MB`),
+        megabytes: ifKnown((bytes) => joinUnit(number(bytes / 1e6, 1), 'MB')),
         /** `5:07`, for a row of figures. */
         hoursMinutes: ifKnown((total) => {
             const { hours, minutes } = splitMinutes(total);

@@ -14,8 +14,14 @@ test('figures follow the units, and an unknown one is not zero', () => {
         format.duration(119.7),
         format.height(null),
     ];
-    expect(figures(english)).toEqual(['10.0 mi', '12,388 ft', '32 °F', '2 h', '–']);
-    expect(figures(japanese)).toEqual(['16.1 km', '3,776 m', '0 °C', '2時間', '–']);
+    expect(figures(english)).toEqual([
+        '10.0\u00a0mi',
+        '12,388\u00a0ft',
+        '32\u00a0°F',
+        '2\u00a0h',
+        '–',
+    ]);
+    expect(figures(japanese)).toEqual(['16.1\u00a0km', '3,776\u00a0m', '0\u00a0°C', '2時間', '–']);
 });
 
 test('times are Japan time', () => {

@@ -2,6 +2,7 @@ import { lngLatOf } from '@yamashiori/core/geo/point';
 import { decimalDegrees, sexagesimal } from '@yamashiori/core/guidance/coordinates';
 import type { Fix } from '@yamashiori/core/guidance/fix';
 import { MINUTE_MS } from '@yamashiori/core/time/japanTime';
+import { toPlainText } from '../../locales/quantities';
 import { useServices } from '../../providers/ServicesProvider';
 import { useWording } from '../../providers/WordingProvider';
 import { directionOf } from '../../services/hike/alertWording';
@@ -48,7 +49,9 @@ export function PositionCard({ fix }: { fix: Fix }) {
         near,
         ...figures.map(({ label, value }) => `${label} ${value}`),
     ];
-    const share = useAction(() => documents.shareText(lines.filter(Boolean).join('\n')));
+    const share = useAction(() =>
+        documents.shareText(toPlainText(lines.filter(Boolean).join('\n')))
+    );
 
     return (
         <Card title={t('hike.emergency.position')}>

@@ -14,7 +14,7 @@ export interface Figure {
 
 const Cell = memo(function Cell({ label, value }: Figure) {
     const styles = useStyles(stylesheet);
-    const [amount, ...unit] = value.split(' ');
+    const [amount, ...unit] = value.split(/\s/);
     return (
         <View
             key={label}

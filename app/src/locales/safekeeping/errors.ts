@@ -17,9 +17,9 @@ export const errors = bilingual(
         cutShort:
             'Not restored: the backup is cut short at {{path}}. Nothing has changed. Copy or download it again.',
         memberTooLarge:
-            '{{path}} is larger than the {{megabytes}} MB that one file in a backup may be.',
+            '{{path}} is larger than the {{megabytes}}\u00a0MB that one file in a backup may be.',
         notVerified: 'The backup did not read back correctly and was removed. Try again.',
-        noRoom: 'This needs {{megabytes}} MB of free storage. Free some space and try again.',
+        noRoom: 'This needs {{megabytes}}\u00a0MB of free storage. Free some space and try again.',
         restoreUnfinished:
             'The restore was interrupted. Nothing is lost: it finishes the next time you open the app. If storage is full, free some space first.',
         restoreAgain:
@@ -52,10 +52,10 @@ export const errors = bilingual(
         cutShort:
             'バックアップが{{path}}で途切れているため、復元しませんでした。データは変更されていません。コピーまたはダウンロードをやり直してください。',
         memberTooLarge:
-            '{{path}}が、バックアップ内の1ファイルの上限（{{megabytes}} MB）を超えています。',
+            '{{path}}が、バックアップ内の1ファイルの上限（{{megabytes}}\u00a0MB）を超えています。',
         notVerified:
             'バックアップを正しく読み戻せなかったため削除しました。もう一度お試しください。',
-        noRoom: '{{megabytes}} MBの空き容量が必要です。容量を空けてもう一度お試しください。',
+        noRoom: '{{megabytes}}\u00a0MBの空き容量が必要です。容量を空けてもう一度お試しください。',
         restoreUnfinished:
             '復元が中断されました。データは失われておらず、次にアプリを開いたときに完了します。空き容量が足りない場合は、先に容量を空けてください。',
         restoreAgain:

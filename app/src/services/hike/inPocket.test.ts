@@ -108,8 +108,8 @@ test('the lock screen shows the hike and confirms its buttons, and finishing cle
     await walk(spot(0, 0), spot(0, 1190));
     await hike.press('summit', 'tap');
     expect(phone.pocket.get().display).toMatchObject({
-        distance: '1.2 km',
-        elapsed: '20 min',
+        distance: '1.2\u00a0km',
+        elapsed: '20\u00a0min',
         status: expect.stringMatching(/^Next: Top 06:\d\d$/),
         confirmation: 'Summit at 06:20',
     });

@@ -25,9 +25,9 @@ test('a timelapse runs from the first fix to the record’s own figures, in Japa
     expect(labels).toEqual(['Time', 'Height', 'Distance']);
     expect(frames[0]).toMatchObject({
         date: 'Fri 1 Aug 2025',
-        figures: ['08:00', '199 m', '0.0 km'],
+        figures: ['08:00', '199\u00a0m', '0.0\u00a0km'],
     });
-    expect(frames.at(-1).figures).toEqual(['09:40', '599 m', '1.8 km']);
+    expect(frames.at(-1).figures).toEqual(['09:40', '599\u00a0m', '1.8\u00a0km']);
     expect(summits[0].progress).toBeGreaterThan(0.98);
     expect(credit).toContain('国土地理院');
     const inView = ({ at: [x, y] }) =>
@@ -44,7 +44,7 @@ test('a ride down by ropeway is not shown as walked', async () => {
     const { id } = await addHike(services, '2025-08-01', { ...FIGURES, track });
 
     const { frames } = await services.timelapse.sceneOf(id);
-    expect(frames[180].figures).toEqual(['08:50', '400 m', '0.9 km']);
+    expect(frames[180].figures).toEqual(['08:50', '400\u00a0m', '0.9\u00a0km']);
 });
 
 test('a timelapse shows no figure that the track lacks, and needs a track', async () => {
@@ -89,13 +89,13 @@ test('the card and its post give the record’s figures, and claim only tops rea
     const missed = await addHike(services, '2025-08-02', { tops: { [TSUKUBA]: false } });
 
     expect(cardFigures(climbed, wording).map(({ value }) => value)).toEqual([
-        '1.8 km',
-        '400 m',
+        '1.8\u00a0km',
+        '400\u00a0m',
         '1:40',
     ]);
     expect(postText(climbed, wording).split('\n')).toEqual([
         '2025年8月1日(金)、高尾山（599 m）に登りました。',
-        '距離 1.8 km / のぼり 400 m / 行動時間 1:40',
+        '距離 1.8 km / のぼり 400 m / 歩行時間 1:40',
         '#登山 #高尾山 #山しおり',
     ]);
     expect(postText(missed, wording)).toBe(
@@ -111,12 +111,12 @@ test('the card, its post and the timelapse are in miles and feet when those are 
     const { frames } = await services.timelapse.sceneOf(record.id);
 
     expect(cardFigures(record, wording).map(({ value }) => value)).toEqual([
-        '1.1 mi',
-        '1,312 ft',
+        '1.1\u00a0mi',
+        '1,312\u00a0ft',
         '1:40',
     ]);
     expect(postText(record, wording)).toMatch(/1,96\d ft.*1\.1 mi.*1,312 ft/s);
-    expect(frames.at(-1).figures).toEqual(['09:40', '1,965 ft', '1.1 mi']);
+    expect(frames.at(-1).figures).toEqual(['09:40', '1,965\u00a0ft', '1.1\u00a0mi']);
 });
 
 test('one noisy GPX has one ascent: as a course, a record, a card, a total and a best', async () => {

@@ -85,7 +85,7 @@ export function Footline({ record, ink }: BlockProps) {
         <View style={styles.row}>
             <View style={styles.figures}>
                 {cardFigures(record, wording).map(({ label, value }) => {
-                    const [amount, unit] = value.split(' ');
+                    const [amount, unit] = value.split(/\s/);
                     return (
                         <View key={label}>
                             <Lettering size={9} color={soft}>

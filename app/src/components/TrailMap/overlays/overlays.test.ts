@@ -114,7 +114,7 @@ test('every icon and every glyph range that a label can ask for is bundled', () 
 test("a summit is named in the hiker's language and units, and only once", () => {
     const summitOnly = { ...scenery, places: [], trails: [] };
     expect(propertiesOf(placesOverlay(summitOnly, [], false, lettering), 'label')).toEqual([
-        'Yarigatake\n10,433 ft',
+        'Yarigatake\n10,433\u00a0ft',
     ]);
     expect(
         placesOverlay(summitOnly, [{ mountainId: 'yari' }], false, lettering).data.features
