@@ -11,6 +11,7 @@ export function testBilling({ conditions, clock }: BaseStandIns) {
         outcome: 'paid' as (typeof PURCHASE_OUTCOMES)[number],
         paid: false,
         acknowledged: false,
+        refunded: false,
     });
     const entitlement = (): Entitlement =>
         state.get().paid
@@ -34,6 +35,7 @@ export function testBilling({ conditions, clock }: BaseStandIns) {
         }),
         restore: whenOnline(entitlement),
         owned: whenOnline(entitlement),
+        isRefunded: whenOnline(() => state.get().refunded),
         onPurchased: (listener) =>
             state.subscribe(({ paid }, previous) => {
                 if (paid && !previous.paid) listener(entitlement());

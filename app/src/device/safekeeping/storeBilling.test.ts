@@ -1,6 +1,8 @@
 import * as iap from 'expo-iap';
+import { Platform } from 'react-native';
 import { createStoreBilling } from './storeBilling';
 
+jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-iap', () => {
     const listeners = { updated: new Set(), failed: new Set() };
     const subscribeTo = (set) => (listener) => {
@@ -21,6 +23,7 @@ jest.mock('expo-iap', () => {
         fetchProducts: jest.fn(),
         requestPurchase: jest.fn(),
         getAvailablePurchases: jest.fn(),
+        getAllTransactionsIOS: jest.fn(),
         restorePurchases: jest.fn(),
         finishTransaction: jest.fn(),
     };
@@ -90,6 +93,39 @@ test('neither another product nor an unpaid purchase is Pro', async () => {
     billing.onPurchased(listener);
     for (const purchase of [...others, PAID]) emit('updated', purchase);
     expect(listener.mock.calls).toEqual([[PRO]]);
+});
+
+test('reconnects after Play Billing has disconnected', async () => {
+    let isConnected = false;
+    iap.initConnection.mockImplementation(async () => (isConnected = true));
+    iap.fetchProducts.mockImplementation(async () =>
+        isConnected ? [{ displayPrice: '¥980' }] : Promise.reject({ code: 'not-prepared' })
+    );
+    await billing.price();
+    isConnected = false;
+    expect(await billing.price()).toBe('¥980');
+});
+
+describe('isRefunded', () => {
+    const REFUNDED = { ...PAID, revocationDateIOS: 9 };
+
+    test.each([
+        ['a revoked transaction', [REFUNDED], true],
+        ['a valid transaction', [{ ...PAID, revocationDateIOS: null }], false],
+        ['a signed-out account', [], false],
+        ['a repurchase', [REFUNDED, { ...PAID, id: 'T2' }], false],
+        ['another account’s refund', [{ ...REFUNDED, id: 'T2' }], false],
+    ])('on iOS with %s', async (_case, transactions, expected) => {
+        Platform.OS = 'ios';
+        iap.getAllTransactionsIOS.mockResolvedValue(transactions);
+        expect(await billing.isRefunded('T1')).toBe(expected);
+    });
+
+    test('is false on Android, where a missing purchase proves nothing', async () => {
+        Platform.OS = 'android';
+        iap.getAvailablePurchases.mockResolvedValue([]);
+        expect(await billing.isRefunded('T1')).toBe(false);
+    });
 });
 
 test('only Restore may prompt for a sign-in', async () => {

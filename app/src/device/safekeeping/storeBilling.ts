@@ -1,8 +1,8 @@
-import { once } from '@yamashiori/core/once';
 import {
     ErrorCode,
     fetchProducts,
     finishTransaction,
+    getAllTransactionsIOS,
     getAvailablePurchases,
     initConnection,
     purchaseErrorListener,
@@ -11,6 +11,7 @@ import {
     restorePurchases,
     type Purchase,
 } from 'expo-iap';
+import { Platform } from 'react-native';
 import type { Entitlement } from '../../interfaces/entitlement';
 import {
     NOT_PURCHASED,
@@ -44,10 +45,28 @@ async function askToBuy(): Promise<Purchase> {
     }
 }
 
+/**
+ * Call before every request. Play Billing can disconnect at any time and then rejects with
+ * `not-prepared`; `initConnection` returns immediately while the connection is open.
+ */
+async function ensureConnection(): Promise<void> {
+    if (!(await initConnection())) throw new Error('initConnection returned false');
+}
+
+async function isRefunded(receiptId: string): Promise<boolean> {
+    // Play only omits a refunded purchase, which is indistinguishable from a signed-out account.
+    if (Platform.OS !== 'ios') return false;
+    await ensureConnection();
+    const transactions = (await getAllTransactionsIOS()).filter(
+        ({ productId }) => productId === sku
+    );
+    return (
+        transactions.some(({ id }) => id === receiptId) &&
+        transactions.every(({ revocationDateIOS }) => typeof revocationDateIOS === 'number')
+    );
+}
+
 export function createStoreBilling(): Billing {
-    const connect = once(async () => {
-        if (!(await initConnection())) throw new Error('The store is not available');
-    });
     let toFinish: Purchase | null = null;
 
     function entitlementOf(purchase: Purchase): Entitlement {
@@ -57,13 +76,13 @@ export function createStoreBilling(): Billing {
     }
 
     async function owned(): Promise<Entitlement> {
-        await connect();
+        await ensureConnection();
         const purchase = (await getAvailablePurchases()).find(isPaidPro);
         return purchase ? entitlementOf(purchase) : NOT_PURCHASED;
     }
 
     async function restore(): Promise<Entitlement> {
-        await connect();
+        await ensureConnection();
         await restorePurchases();
         return owned();
     }
@@ -85,14 +104,15 @@ export function createStoreBilling(): Billing {
     return {
         owned,
         restore,
+        isRefunded,
         async price() {
-            await connect();
+            await ensureConnection();
             const [product] = (await fetchProducts({ skus: [sku], type: 'in-app' })) ?? [];
             if (!product) throw new Error(`The store does not sell ${sku}`);
             return product.displayPrice;
         },
         async purchasePro() {
-            await connect();
+            await ensureConnection();
             return askToBuy().then(
                 (purchase) => (isPaidPro(purchase) ? entitlementOf(purchase) : 'pending'),
                 outcomeOfFailure

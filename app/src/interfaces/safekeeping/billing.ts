@@ -14,6 +14,8 @@ export interface Billing {
     restore(): Promise<Entitlement>;
     /** What the store knows without asking the hiker anything. */
     owned(): Promise<Entitlement>;
+    /** True only if the store confirms that `receiptId` was refunded and no valid purchase remains. */
+    isRefunded(receiptId: string): Promise<boolean>;
     /** Reports every purchase that completes, a pending one included. */
     onPurchased(listener: (entitlement: Entitlement) => void): void;
     /** Tells the store that Pro has been delivered. Google refunds a purchase left without this. */

@@ -55,6 +55,33 @@ test('neither being offline nor a signed-out store takes Pro away', async () => 
     expect(await services.pro.isOwned()).toBe(true);
 });
 
+describe('after a refund', () => {
+    let phone;
+    beforeEach(async () => {
+        const device = await launch();
+        phone = device.phone;
+        await device.services.pro.buy();
+        for (let count = 0; count < 5; count++) await addHike(device.services);
+        phone.billing.state.set({ paid: false, refunded: true });
+    });
+
+    test('the free limits apply again', async () => {
+        const { services } = await open(phone);
+        expect(await services.limits.current()).toEqual(FREE_LIMITS);
+    });
+
+    test('records beyond the free limit are kept', async () => {
+        const { services } = await open(phone);
+        expect(await services.storage.records.finishedCount()).toBe(5);
+    });
+
+    test('Pro stays if the refund query fails', async () => {
+        jest.spyOn(phone.billing, 'isRefunded').mockRejectedValue(new Error('StoreKit error'));
+        const { services } = await open(phone);
+        expect(await services.pro.isOwned()).toBe(true);
+    });
+});
+
 test('a purchase that could not be stored is not acknowledged, and Restore finds it', async () => {
     const { phone, services } = await launch();
     phone.conditions.set({ diskFull: true });

@@ -4,10 +4,7 @@ import type { Entitlement } from '../../interfaces/entitlement';
 import type { Base } from '../base';
 import type { LogbookServices } from '../logbook';
 
-/**
- * Pro is only ever granted. To the app, a refund looks just like a store that is signed out, so
- * nothing that the store says takes it away.
- */
+/** Only a confirmed refund revokes Pro: never an error, being offline or a signed-out store. */
 export function createProService({ adapters, storage, events, records }: Base & LogbookServices) {
     const { billing, connectivity } = adapters;
     const report = (problem: unknown) => events.emit('problem', problem);
@@ -34,14 +31,22 @@ export function createProService({ adapters, storage, events, records }: Base & 
         billing.onPurchased((entitlement) => void grant(entitlement).catch(report))
     );
 
-    /** Finds a purchase that completed while the app was closed, or on another phone. */
-    async function catchUp(): Promise<void> {
+    async function revokeIfRefunded(): Promise<void> {
+        const receiptId = (await storage.entitlement.read())?.receiptId;
+        if (!receiptId) return;
+        const isRefunded = await billing.isRefunded(receiptId).catch(() => false);
+        if (isRefunded) await storage.entitlement.clear();
+    }
+
+    /** Applies a purchase or refund that completed while the app was closed, or on another phone. */
+    async function syncEntitlement(): Promise<void> {
         const entitlement = await listen()
             .then(() => billing.owned())
             .catch(() => null);
-        if (entitlement) await grant(entitlement);
+        if (!entitlement) return;
+        await (entitlement.pro ? grant(entitlement) : revokeIfRefunded());
     }
-    events.on('foreground', () => void catchUp().catch(report));
+    events.on('foreground', () => void syncEntitlement().catch(report));
 
     return {
         isOwned,
