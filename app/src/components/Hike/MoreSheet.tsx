@@ -3,7 +3,6 @@ import { useWording } from '../../providers/WordingProvider';
 import type { HikeView } from '../../services/hike/hikeView';
 import { useAction } from '../Feedback/useAction';
 import { ListRow } from '../ListRow/ListRow';
-import { afterSheetCloses } from '../Sheet/MenuSheet';
 import { Sheet } from '../Sheet/Sheet';
 import { AlertSettings } from './AlertSettings';
 
@@ -20,10 +19,6 @@ export function MoreSheet({ hike: view, onOpen, onClose }: MoreSheetProps) {
         onClose();
         return hike.stopForNight();
     });
-    const opening = (sheet: Parameters<typeof onOpen>[0]) => () => {
-        onClose();
-        afterSheetCloses(() => onOpen(sheet));
-    };
     return (
         <Sheet title={view.title} onClose={onClose}>
             {view.route && (
@@ -31,14 +26,14 @@ export function MoreSheet({ hike: view, onOpen, onClose }: MoreSheetProps) {
                     icon="clock-outline"
                     title={t('hike.times.title')}
                     detail={t('hike.times.detail')}
-                    onPress={opening('times')}
+                    onPress={() => onOpen('times')}
                 />
             )}
             <ListRow
                 icon="arrow-u-left-top"
                 title={t('hike.goBack.title')}
                 detail={t('hike.goBack.detail')}
-                onPress={opening('goBack')}
+                onPress={() => onOpen('goBack')}
             />
             {view.guidance.pause?.kind !== 'night' && (
                 <ListRow
@@ -49,7 +44,7 @@ export function MoreSheet({ hike: view, onOpen, onClose }: MoreSheetProps) {
                     onPress={night.run}
                 />
             )}
-            <ListRow icon="stop" title={t('hike.finish.save')} onPress={opening('finish')} />
+            <ListRow icon="stop" title={t('hike.finish.save')} onPress={() => onOpen('finish')} />
             <AlertSettings />
         </Sheet>
     );

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppDispatch } from '../../store/app.store';
 import { upgradeOffered } from '../../store/upgrade.reducer';
-import { afterSheetCloses } from '../Sheet/MenuSheet';
 
 /** The two ends of a hike, each with the screen that follows it. */
 export function useEnding() {
@@ -19,7 +18,7 @@ export function useEnding() {
                     { name: 'RecordDetail', params: { recordId } },
                 ],
             });
-            if (state === 'draft') afterSheetCloses(() => dispatch(upgradeOffered('records')));
+            if (state === 'draft') dispatch(upgradeOffered('records'));
         },
         async discard() {
             await hike.discard();

@@ -1,14 +1,6 @@
-import { Platform } from 'react-native';
 import { ListRow, type ListRowProps } from '../ListRow/ListRow';
+import { runAfterDismissal } from './presentationQueue';
 import { Sheet, type SheetProps } from './Sheet';
-
-const IOS_DISMISSAL_MS = 450;
-
-/** iOS presents no picker, share sheet or other modal while a sheet is still leaving. */
-export function afterSheetCloses(next: () => void): void {
-    if (Platform.OS === 'ios') setTimeout(next, IOS_DISMISSAL_MS);
-    else next();
-}
 
 export function MenuSheet({ title, onClose, items }: SheetProps & { items: ListRowProps[] }) {
     return (
@@ -20,7 +12,7 @@ export function MenuSheet({ title, onClose, items }: SheetProps & { items: ListR
                     {...item}
                     onPress={() => {
                         onClose();
-                        afterSheetCloses(item.onPress);
+                        runAfterDismissal(item.onPress);
                     }}
                 />
             ))}

@@ -1,4 +1,11 @@
-import { useEffect, useRef, type ComponentRef, type PropsWithChildren } from 'react';
+import {
+    createContext,
+    use,
+    useEffect,
+    useRef,
+    type ComponentRef,
+    type PropsWithChildren,
+} from 'react';
 import { ScrollView } from 'react-native';
 import RawSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +15,7 @@ import { useStyles } from '../../theme/useStyles';
 import { IconButton } from '../Button/IconButton';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
+import { enqueueSheet } from './presentationQueue';
 import { stylesheet } from './style';
 
 export interface SheetProps {
@@ -15,13 +23,20 @@ export interface SheetProps {
     onClose(): void;
 }
 
+/** A nested sheet is presented by its parent's modal, so it must not wait for that to close. */
+const IsNestedContext = createContext(false);
+
 /** A bottom sheet that is open for as long as it is mounted. Toasts are drawn under it. */
 export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>) {
     const styles = useStyles(stylesheet);
     const { t } = useWording();
     const { bottom } = useSafeAreaInsets();
     const sheet = useRef<ComponentRef<typeof RawSheet>>(null);
-    useEffect(() => sheet.current?.open(), []);
+    const isNested = use(IsNestedContext);
+    useEffect(() => {
+        const present = () => sheet.current?.open();
+        return isNested ? present() : enqueueSheet(present);
+    }, [isNested]);
     return (
         <RawSheet
             ref={sheet}
@@ -47,7 +62,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
             >
-                {children}
+                <IsNestedContext value>{children}</IsNestedContext>
             </ScrollView>
         </RawSheet>
     );
