@@ -56,7 +56,7 @@ export const climb = bilingual(
         changeDescent: 'Change Descent',
         originalDescent: 'Original descent',
         plan: 'Plan with this course',
-        published: 'Time and grade: {{publisher}}. Distance and ascent: our line.',
+        published: 'Time and grade: {{publisher}}. Distance and ascent are measured on our map.',
         estimated: 'Time, distance and ascent are our estimates, for summer and without rests.',
         dataAge: 'Trails from {{from}} to {{to}}; closures as of {{closures}}.',
     },

@@ -24,6 +24,7 @@ export const common = bilingual(
         loading: 'Loading',
         unknown: '–',
         listSeparator: ', ',
+        sentenceSeparator: ' ',
         figures: {
             courseTime: 'Course time',
             distance: 'Distance',
@@ -100,6 +101,7 @@ export const common = bilingual(
         loading: '読み込み中',
         unknown: '–',
         listSeparator: '・',
+        sentenceSeparator: '',
         figures: {
             courseTime: 'コースタイム',
             distance: '距離',

@@ -22,7 +22,7 @@ function lateMessage(warning: LateWarning, { days, stops }: Timetable, wording: 
         sentences.push(t('planning.warnings.hutOnRoute', stay));
     }
     if (sentences.length === 1) sentences.push(t('planning.warnings.tooLong'));
-    return sentences.join(t('planning.warnings.sentenceGap'));
+    return sentences.join(t('common.sentenceSeparator'));
 }
 
 export function describeWarning(warning: PlanWarning, timetable: Timetable, wording: Wording) {

@@ -12,7 +12,7 @@ export const planEditor = bilingual(
         notSaved: 'Not saved',
         dayHike: 'Day hike',
         days: '{{days}} days',
-        departure: 'Departure',
+        departure: 'Departure (Japan time)',
         date: 'Departure date',
         time: 'Departure time',
         past: 'This departure date has passed.',

@@ -10,7 +10,6 @@ export const planWarnings = bilingual(
         latestStart: 'The latest safe start is {{time}}.',
         hutOnRoute: 'You reach {{hut}} at {{time}} and could stay there.',
         tooLong: 'This is too long for one day: add a night’s stop or choose a shorter course.',
-        sentenceGap: ' ',
         unchecked: 'Closures and hazards could not be checked',
         afterSunset: {
             title: 'Finishes after sunset',
@@ -69,7 +68,6 @@ export const planWarnings = bilingual(
         latestStart: '遅くとも{{time}}には出発してください。',
         hutOnRoute: '{{hut}}（{{time}}着）での宿泊も検討してください。',
         tooLong: '1日で歩くには長すぎます。宿泊地を設定するか、短いコースを選んでください。',
-        sentenceGap: '',
         unchecked: '通行止めや危険箇所を確認できませんでした',
         afterSunset: {
             title: '到着が日没を過ぎます',

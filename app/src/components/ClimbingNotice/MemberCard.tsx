@@ -6,7 +6,9 @@ import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { ChipChoice } from '../Chip/Chip';
 import { TextField } from '../Field/TextField';
+import { Column } from '../Layout/Layout';
 import { ConfirmSheet } from '../Sheet/ConfirmSheet';
+import { Text } from '../Text/Text';
 
 interface MemberCardProps {
     member: Member;
@@ -39,15 +41,20 @@ export function MemberCard({ member, index, asked, onChange, onRemove }: MemberC
                 error={asked ? faultOf('name') : null}
             />
             <TextField {...bound('age')} inputMode="numeric" error={faultOf('age')} />
-            <ChipChoice
-                label={t('planning.notice.fields.sex')}
-                options={SEXES.map((value) => ({
-                    value,
-                    title: t(`planning.notice.sexes.${value}`),
-                }))}
-                value={member.sex}
-                onChange={(sex) => onChange({ ...member, sex })}
-            />
+            <Column gap="xs">
+                <Text type="small" color="muted">
+                    {t('planning.notice.fields.sex')}
+                </Text>
+                <ChipChoice
+                    label={t('planning.notice.fields.sex')}
+                    options={SEXES.map((value) => ({
+                        value,
+                        title: t(`planning.notice.sexes.${value}`),
+                    }))}
+                    value={member.sex}
+                    onChange={(sex) => onChange({ ...member, sex })}
+                />
+            </Column>
             <TextField {...bound('phone')} inputMode="tel" />
             <TextField {...bound('address')} />
             <TextField {...bound('contactName')} />

@@ -11,7 +11,8 @@ export function Provenance({ publisher }: { publisher: string | null }) {
         <Text type="label" color="muted">
             {publisher
                 ? t('climb.published', { publisher: names.prefecture(publisher) })
-                : t('climb.estimated')}{' '}
+                : t('climb.estimated')}
+            {t('common.sentenceSeparator')}
             {info &&
                 t('climb.dataAge', {
                     from: year(info.trailsFrom),

@@ -4,6 +4,7 @@ import { useWording } from '../../providers/WordingProvider';
 import type { Completion } from '../../services/media/peaks.service';
 import { useStyles } from '../../theme/useStyles';
 import { ProgressBar } from '../Feedback/ProgressBar';
+import { Icon } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -30,13 +31,22 @@ export function describeCompletion(
     };
 }
 
-export function CompletionRow({ list, onPress }: { list: Completion; onPress(): void }) {
+interface CompletionRowProps {
+    list: Completion;
+    selected?: boolean;
+    onPress(): void;
+}
+
+export function CompletionRow({ list, selected, onPress }: CompletionRowProps) {
     const styles = useStyles(stylesheet);
     const { name, count, percent, fraction } = describeCompletion(list, useWording());
     return (
-        <Touchable onPress={onPress} style={styles.completion}>
+        <Touchable accessibilityState={{ selected }} onPress={onPress} style={styles.completion}>
             <Row>
-                <Text style={styles.fill}>{name}</Text>
+                {selected && <Icon name="check" size={20} color="figure" />}
+                <Text type={selected ? 'strong' : 'body'} style={styles.fill}>
+                    {name}
+                </Text>
                 <Text type="strong" color="figure">
                     {percent}
                 </Text>

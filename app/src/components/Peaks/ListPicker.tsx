@@ -43,12 +43,12 @@ export function ListPicker({ lists, chosen, onChoose }: ListPickerProps) {
             </Touchable>
             <ProgressBar fraction={fraction} label={name} />
             <Row wrap spread>
-                <Text type="figure" color="figure">
-                    {count}
-                </Text>
-                <Text type="figure" color="figure">
-                    {percent}
-                </Text>
+                <Row wrap gap="m">
+                    <Text type="figure" color="figure">
+                        {count}
+                    </Text>
+                    <Text color="muted">{percent}</Text>
+                </Row>
                 {left > 0 ? (
                     <Tag title={t('achievements.peaks.toGo', { left: format.number(left) })} />
                 ) : (
@@ -61,6 +61,7 @@ export function ListPicker({ lists, chosen, onChoose }: ListPickerProps) {
                         <CompletionRow
                             key={list.id}
                             list={list}
+                            selected={list.id === chosen.id}
                             onPress={() => {
                                 setOpen(false);
                                 onChoose(list.id);

@@ -50,11 +50,15 @@ export function PeakMap({ route }: ScreenProps<'PeakMap'>) {
                     {described?.count}
                 </Text>
             </Row>
-            <Row wrap>
-                <Icon name="circle" size={16} color="progress" />
-                <Text type="small">{t('achievements.peaks.climbed')}</Text>
-                <Icon name="circle-outline" size={16} />
-                <Text type="small">{t('achievements.peaks.left')}</Text>
+            <Row wrap gap="l">
+                <Row gap="xs">
+                    <Icon name="circle" size={16} color="progress" />
+                    <Text type="small">{t('achievements.peaks.climbed')}</Text>
+                </Row>
+                <Row gap="xs">
+                    <Icon name="circle-outline" size={16} />
+                    <Text type="small">{t('achievements.peaks.left')}</Text>
+                </Row>
             </Row>
             {dots.length < count && (
                 <Text type="label" color="muted">

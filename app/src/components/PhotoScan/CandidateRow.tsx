@@ -1,8 +1,11 @@
+import { Image, View } from 'react-native';
 import { useWording } from '../../providers/WordingProvider';
 import type { Candidate } from '../../services/media/photoScan.service';
+import { useLibraryUriQuery } from '../../store/media.queries';
 import { useStyles } from '../../theme/useStyles';
 import { Icon } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
+import { useLargeText } from '../Records/useLargeText';
 import { Tag } from '../Tag/Tag';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -14,10 +17,22 @@ interface CandidateRowProps {
     onPress(): void;
 }
 
+function CoverPhoto({ photoId }: { photoId: string }) {
+    const styles = useStyles(stylesheet);
+    const { currentData: uri } = useLibraryUriQuery(photoId);
+    return uri ? (
+        <Image source={{ uri }} resizeMethod="resize" style={styles.cover} />
+    ) : (
+        <View style={styles.cover} />
+    );
+}
+
 export function CandidateRow({ candidate, checked, onPress }: CandidateRowProps) {
     const styles = useStyles(stylesheet);
     const { t, format, names } = useWording();
     const { facts, photos, likely, same } = candidate;
+    const isLargeText = useLargeText();
+    const middlePhoto = photos[Math.floor(photos.length / 2)];
     return (
         <Touchable
             role="checkbox"
@@ -52,6 +67,7 @@ export function CandidateRow({ candidate, checked, onPress }: CandidateRowProps)
                     )}
                 </Row>
             </Column>
+            {!isLargeText && <CoverPhoto photoId={middlePhoto.id} />}
         </Touchable>
     );
 }

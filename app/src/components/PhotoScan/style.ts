@@ -12,4 +12,10 @@ export const stylesheet = (colors: Colors) =>
             borderRadius: radius.card,
             backgroundColor: colors.card,
         },
+        cover: {
+            width: 64,
+            height: 64,
+            borderRadius: radius.control,
+            backgroundColor: colors.well,
+        },
     });

@@ -17,9 +17,8 @@ interface SavePlanSheetProps {
     onShowPlans(): void;
 }
 
-function suggestedName({ course, departureAt }: DraftPlan, { names, format }: Wording): string {
-    const day = ` ${format.day(Date.parse(departureAt))}`;
-    return [...names.courseTitle(course)].slice(0, MAX_NAME_LENGTH - day.length).join('') + day;
+function suggestName({ course }: DraftPlan, { names }: Wording): string {
+    return [...names.courseTitle(course)].slice(0, MAX_NAME_LENGTH).join('');
 }
 
 export function SavePlanSheet({ onClose, onShowPlans }: SavePlanSheetProps) {
@@ -28,7 +27,7 @@ export function SavePlanSheet({ onClose, onShowPlans }: SavePlanSheetProps) {
     const { t } = wording;
     const { draftPlan } = useServices();
     const query = useSavedPlansQuery();
-    const [name, setName] = useState(draft.name ?? suggestedName(draft, wording));
+    const [name, setName] = useState(draft.name ?? suggestName(draft, wording));
     const save = useAction(
         async (asNew: boolean) => {
             await (asNew ? draftPlan.saveAsNew(name) : draftPlan.saveChanges(name));

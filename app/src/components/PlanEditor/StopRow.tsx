@@ -57,10 +57,7 @@ const Place = memo(function Place({ index, place, kind, eleM, startsDay, endsDay
                     onPress={() => edit(stayAt(index))}
                     style={styles.centred}
                 >
-                    <Icon
-                        name={sleeps ? 'bed' : 'bed-outline'}
-                        color={sleeps ? 'figure' : 'border'}
-                    />
+                    <Icon name="bed-outline" color={sleeps ? 'figure' : 'border'} />
                 </Touchable>
             )}
         </Row>

@@ -32,7 +32,7 @@ function MountainLine({ mountain }: { mountain: RecordMountain }) {
                             <Text
                                 type="small"
                                 color="muted"
-                            >{` ${format.height(elevationM).replace(' ', '\u00a0')}`}</Text>
+                            >{` ${format.height(elevationM)}`}</Text>
                         )}
                     </Text>
                     <Text type="small" color="muted">

@@ -49,9 +49,11 @@ export function PhotoViewer({ route, navigation }: ScreenProps<'PhotoViewer'>) {
                 <Text type="strong" role="heading" style={styles.caption}>
                     {numbered(index)}
                 </Text>
-                <Text type="small" color="muted" style={styles.caption}>
-                    {takenAt ? `${format.date(takenAt)} ${format.clock(takenAt)}` : ' '}
-                </Text>
+                {!!takenAt && (
+                    <Text type="small" color="muted" style={styles.caption}>
+                        {format.date(takenAt)} {format.clock(takenAt)}
+                    </Text>
+                )}
             </Column>
             <IconButton
                 plain

@@ -1,7 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../../theme/tokens';
+import { size, space } from '../../theme/tokens';
 import { useStyles } from '../../theme/useStyles';
 import { Row } from '../Layout/Layout';
 import { BackButton } from './BackButton';
@@ -19,6 +19,7 @@ interface DetailScreenProps {
 }
 
 const PICTURE_SHARE = 0.4;
+const SCROLL_THROTTLE_MS = 32;
 
 export function DetailScreen({
     picture,
@@ -29,17 +30,32 @@ export function DetailScreen({
 }: PropsWithChildren<DetailScreenProps>) {
     const styles = useStyles(stylesheet);
     const { top } = useSafeAreaInsets();
-    const framed = (
-        <View style={{ height: useSafeAreaFrame().height * PICTURE_SHARE }}>{picture}</View>
-    );
+    const pictureHeight = useSafeAreaFrame().height * PICTURE_SHARE;
+    const barHeight = top + space.m + size.square + space.s;
+    const [isScrolled, setIsScrolled] = useState(false);
+    // Past this offset, content is clipped over a pinned picture, or passes under the top bar.
+    const scrollThreshold = pinned ? 0 : pictureHeight - space.l - barHeight;
+    const framedPicture = <View style={{ height: pictureHeight }}>{picture}</View>;
     return (
         <ScreenFrame footer={footer}>
-            {pinned && framed}
-            <ScrollView keyboardShouldPersistTaps="handled" style={pinned && styles.overPicture}>
-                {!pinned && framed}
+            {pinned && framedPicture}
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+                scrollEventThrottle={SCROLL_THROTTLE_MS}
+                onScroll={({ nativeEvent }) =>
+                    setIsScrolled(nativeEvent.contentOffset.y > scrollThreshold)
+                }
+                style={pinned && [styles.overPicture, isScrolled && styles.opaque]}
+            >
+                {!pinned && framedPicture}
                 <View style={[styles.content, !pinned && styles.overPicture]}>{children}</View>
             </ScrollView>
-            <StatusBarBackdrop />
+            {isScrolled && !pinned ? (
+                <View style={[styles.backdrop, styles.opaque, { height: barHeight }]} />
+            ) : (
+                <StatusBarBackdrop />
+            )}
             <Row spread style={[styles.floatingBar, { top: top + space.m }]}>
                 <BackButton />
                 <Row>{actions}</Row>

@@ -13,6 +13,7 @@ export const stylesheet = (colors: Colors) =>
             pointerEvents: 'box-none',
         },
         backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+        opaque: { backgroundColor: colors.background },
         content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.xxl },
         overPicture: { marginTop: -space.l },
         listHeader: { gap: space.m },

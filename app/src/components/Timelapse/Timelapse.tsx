@@ -21,7 +21,7 @@ function Studio({ record }: { record: HikeRecord }) {
     const styles = useStyles(stylesheet);
     const { timelapse } = useServices();
     const { TimelapseEncoder, VideoPlayer } = useViews();
-    const { t, names, explain } = useWording();
+    const { t, format, names, explain } = useWording();
     const query = useTimelapseSceneQuery(record.id);
     const scene = query.data;
     const [fraction, setFraction] = useState(0);
@@ -59,7 +59,7 @@ function Studio({ record }: { record: HikeRecord }) {
                 {!video && (
                     <View style={styles.making}>
                         <Text type="strong" color="onPrimary" style={styles.centred}>
-                            {t('media.timelapse.making')}
+                            {t('media.timelapse.making')} {format.percent(fraction * 100)}
                         </Text>
                         <ProgressBar fraction={fraction} label={t('media.timelapse.making')} />
                     </View>

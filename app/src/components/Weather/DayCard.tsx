@@ -4,7 +4,7 @@ import { useWording } from '../../providers/WordingProvider';
 import type { OutlookDay } from '../../services/weather/weather.service';
 import { useStyles } from '../../theme/useStyles';
 import { Card } from '../Card/Card';
-import { Icon } from '../Icon/Icon';
+import { Icon, type IconName } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { DayForecast } from './DayForecast';
@@ -29,8 +29,20 @@ function RainSlots({ chances }: { chances: WeatherDay['sixHourPrecipProb'] }) {
     );
 }
 
-/** The agency parts its words with full-width spaces. */
-const spaced = (text: string) => text.replace(/\s+/g, ' ');
+/** The agency separates words with full-width spaces. */
+const collapseSpaces = (text: string) => text.replace(/\s+/g, ' ');
+
+function DetailRow({ icon, text }: { icon: IconName; text: string }) {
+    const styles = useStyles(stylesheet);
+    return (
+        <Row>
+            <Icon name={icon} size={20} />
+            <Text type="small" style={styles.rest}>
+                {text}
+            </Text>
+        </Row>
+    );
+}
 
 export function DayCard({
     title,
@@ -41,34 +53,30 @@ export function DayCard({
     day: OutlookDay;
     summitM: number;
 }) {
-    const styles = useStyles(stylesheet);
-    const { t, format } = useWording();
+    const { t, format, language } = useWording();
     const { forecast } = day;
+    // `weatherText` and `wind` exist only in Japanese. DayForecast flags their hazards in both languages.
+    const showsAgencyText = language === 'ja';
     return (
         <Card title={`${title} · ${format.day(day.date)}`}>
             {forecast && (
-                <>
-                    <DayForecast day={forecast} summitM={summitM} />
+                <DayForecast day={forecast} summitM={summitM}>
                     <RainSlots chances={forecast.sixHourPrecipProb} />
-                    {forecast.weatherText && (
-                        <Text type="small">{spaced(forecast.weatherText)}</Text>
-                    )}
-                    {forecast.wind && (
-                        <Text type="small">
-                            {t('weather.wind', { wind: spaced(forecast.wind) })}
-                        </Text>
-                    )}
-                </>
+                </DayForecast>
             )}
-            <Row>
-                <Icon name="weather-sunset" size={20} />
-                <Text type="small" style={styles.rest}>
-                    {t('weather.sun', {
-                        sunrise: format.clock(day.sunriseAt),
-                        sunset: format.clock(day.sunsetAt),
-                    })}
-                </Text>
-            </Row>
+            {showsAgencyText && forecast?.weatherText && (
+                <DetailRow icon="text" text={collapseSpaces(forecast.weatherText)} />
+            )}
+            {showsAgencyText && forecast?.wind && (
+                <DetailRow icon="weather-windy" text={collapseSpaces(forecast.wind)} />
+            )}
+            <DetailRow
+                icon="weather-sunset"
+                text={t('weather.sun', {
+                    sunrise: format.clock(day.sunriseAt),
+                    sunset: format.clock(day.sunsetAt),
+                })}
+            />
         </Card>
     );
 }

@@ -1,5 +1,6 @@
 import type { WeatherDay } from '@yamashiori/core/weather/model';
 import { expectsStrongWind, expectsThunder } from '@yamashiori/core/weather/reading';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useWording } from '../../providers/WordingProvider';
 import { useStyles } from '../../theme/useStyles';
@@ -31,7 +32,8 @@ function StationNote({
             {t('weather.station', {
                 name: station.name[language],
                 height: format.height(station.elevationM),
-            })}{' '}
+            })}
+            {t('common.sentenceSeparator')}
             {higherM > 0 &&
                 t('weather.lapse', {
                     difference: format.height(higherM),
@@ -41,8 +43,12 @@ function StationNote({
     );
 }
 
-/** A day's sky, dangers and figures, as both the Weather screen and a plan show them. */
-export function DayForecast({ day, summitM }: { day: WeatherDay; summitM: number }) {
+/** Shared by the Weather screen and the Plan Editor. `children` render below the figures. */
+export function DayForecast({
+    day,
+    summitM,
+    children,
+}: PropsWithChildren<{ day: WeatherDay; summitM: number }>) {
     const styles = useStyles(stylesheet);
     const { t, format, language } = useWording();
     const thunder = expectsThunder(day);
@@ -77,6 +83,7 @@ export function DayForecast({ day, summitM }: { day: WeatherDay; summitM: number
                     { label: t('weather.rain'), value: format.percent(day.precipProb) },
                 ]}
             />
+            {children}
             {day.station && <StationNote station={day.station} summitM={summitM} />}
             {thunder === null && (
                 <Text type="small" color="warning">

@@ -45,7 +45,7 @@ export const pro = bilingual(
         pending: 'ストアでの支払いまたは承認を待っています。完了するとすぐにProになります。',
         unlocked: 'Proになりました。ありがとうございます！',
         owned: '購入済み',
-        ownedDetail: '記録とオフライン地図が無制限で、同期も使えます。',
+        ownedDetail: '記録と地図が無制限で、同期も使えます。',
         freeDetail:
             '無料版では記録を{{records}}件、オフライン地図を{{mapAreas}}件まで保存できます。',
         see: 'Proを購入・復元',

@@ -19,7 +19,7 @@ export const settings = bilingual(
         privacy: {
             title: 'What leaves this phone',
             lead: 'There is no account, advertising or tracking. We never receive your hikes.',
-            maps: 'GSI is asked for the map tiles of the places you view or download.',
+            maps: 'Japan’s mapping agency (GSI) is asked for the maps that you view or download.',
             weather: 'Our forecast server is sent a mountain’s position, never yours.',
             store: 'Your app store is asked about Pro.',
             own: 'Records, photos, memos and plans go only where you share or sync them, and into your phone’s own backup.',
@@ -40,7 +40,7 @@ export const settings = bilingual(
         alertsOff: '音声や振動による警告は行われません。',
         alertDistance: 'ルート外れと判定する距離',
         powerSaving: 'GPS省電力',
-        powerSavingDetail: '測位の間隔を広げます。警告が遅れることがあります',
+        powerSavingDetail: '測位の回数を減らします。警告が少し遅れます',
         display: '表示',
         units: '単位',
         metric: 'メートル法',
