@@ -120,7 +120,7 @@ export const logbook = bilingual(
             exportCsv: 'CSVで書き出す',
             deleteTitle: 'この記録を削除しますか？',
             deleteMessage:
-                '「{{name}}」を軌跡・写真・音声メモとともに削除します。端末の写真ライブラリには影響しません。',
+                '「{{name}}」を軌跡・写真・ボイスメモとともに削除します。端末の写真ライブラリには影響しません。',
             goneAdvice: '戻ってほかの記録をご覧ください。',
         },
         editor: editor.ja,

@@ -20,3 +20,8 @@ export function pacer({ onProgress, signal }: Pacing): (fraction: number) => Pro
         if (signal?.aborted) throw new Cancelled();
     };
 }
+
+/** Maps the progress of one phase onto the range `from` to `to` of its job. */
+export function scalePacing({ signal, onProgress }: Pacing, from: number, to: number): Pacing {
+    return { signal, onProgress: (fraction) => onProgress?.(from + fraction * (to - from)) };
+}

@@ -3,18 +3,20 @@ import { splitDateTime } from './csv/dates';
 import { readLogbook } from './csv/readLogbook';
 import { readPoints } from './csv/readPoints';
 import { cellOf, readTable, type Table } from './csv/table';
+import { joinCsvText } from './csv/text';
 import type { DateOrder, HikeFile } from './found';
-import { readGpx } from './gpx/read';
+import { parseGpxChunks } from './gpx/read';
 import { hikesOfTracks } from './hikesOfTracks';
-import type { Pacing } from './pacing';
-import { textOf, type SourceFile } from './sourceFile';
+import { scalePacing, type Pacing } from './pacing';
+import { readTextChunks, type SourceFile, type TextChunk } from './sourceFile';
 
 const OTHER_FORMATS = /\.(xlsx?|numbers|ods|zip|gz|fit|tcx|km[lz]|pdf|jpe?g|png|heic)$/i;
+const XML_START = /^\W*<(\?xml|gpx)/;
 const ROWS_TO_JUDGE_BY = 50;
 
 /** Beside a track, a route is only the plan for it. */
-async function readGpxHikes(text: string, pacing: Pacing): Promise<HikeFile> {
-    const { name, tracks, routes } = await readGpx(text, pacing);
+async function readGpxHikes(chunks: Iterable<TextChunk>, pacing: Pacing): Promise<HikeFile> {
+    const { name, tracks, routes } = await parseGpxChunks(chunks, pacing);
     const lines =
         tracks.length > 0 ? tracks : routes.map((route) => ({ ...route, track: [route.points] }));
     if (lines.length === 0) throw new Refusal('logbook.errors.noTrack');
@@ -30,13 +32,19 @@ function listsHikes({ columns, rows }: Table): boolean {
     return !!columns.mountain || (!!columns.title && distinct > Math.max(1, days.length / 2));
 }
 
-async function readCsvHikes(text: string, dateOrder: DateOrder | undefined, pacing: Pacing) {
-    const table = readTable(text);
+async function readCsvHikes(
+    chunks: Iterable<TextChunk>,
+    dateOrder: DateOrder | undefined,
+    pacing: Pacing
+) {
+    const text = await joinCsvText(chunks, scalePacing(pacing, 0, 0.2));
+    const table = await readTable(text, scalePacing(pacing, 0.2, 0.4));
+    const rowPacing = scalePacing(pacing, 0.4, 1);
     const { lat, lon } = table.columns;
     const file =
         lat && lon && !listsHikes(table)
-            ? await readPoints(table, { lat, lon }, dateOrder, pacing)
-            : await readLogbook(table, dateOrder, pacing);
+            ? await readPoints(table, { lat, lon }, dateOrder, rowPacing)
+            : await readLogbook(table, dateOrder, rowPacing);
     if (file.hikes.length + file.problems.length === 0 && !file.dateQuestion) {
         throw new Refusal('logbook.errors.csvNoRows');
     }
@@ -49,7 +57,8 @@ export async function readHikeFile(
     { dateOrder, ...pacing }: Pacing & { dateOrder?: DateOrder } = {}
 ): Promise<HikeFile> {
     if (OTHER_FORMATS.test(file.name)) throw new Refusal('logbook.errors.otherFormat');
-    const text = await textOf(file);
-    const isXml = /\.gpx$/i.test(file.name) || /^\W*<(\?xml|gpx)/.test(text.slice(0, 64));
-    return isXml ? readGpxHikes(text, pacing) : readCsvHikes(text, dateOrder, pacing);
+    const chunks = await readTextChunks(file);
+    const [firstChunk] = chunks;
+    const isXml = /\.gpx$/i.test(file.name) || XML_START.test(firstChunk.text.slice(0, 64));
+    return isXml ? readGpxHikes(chunks, pacing) : readCsvHikes(chunks, dateOrder, pacing);
 }

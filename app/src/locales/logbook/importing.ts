@@ -39,7 +39,7 @@ export const importing = bilingual(
         actions: { add: 'Import', merge: 'Merge', skip: 'Skip', separate: 'Keep both' },
     },
     {
-        title: '読み込み',
+        title: '山行の取り込み',
         reading: 'ファイルを読み込み中',
         saving: '山行を保存中',
         counts: { add: '新規', merge: '統合', skip: '除外' },

@@ -1,10 +1,10 @@
-import type { Pacing } from '@yamashiori/core/formats/pacing';
+import { scalePacing, type Pacing } from '@yamashiori/core/formats/pacing';
 import { Refusal } from '@yamashiori/core/refusal';
 import { inJapan } from '@yamashiori/core/time/japanTime';
 import { z } from 'zod';
 import { storedValue } from '../../storage/storedValue';
 import { checkBackup } from './backup/checkBackup';
-import { closing, phase } from './backup/longJob';
+import { closing } from './backup/longJob';
 import { takeInventory } from './backup/takeInventory';
 import { writeArchive } from './backup/writeArchive';
 import type { Counts } from './collections/collection';
@@ -45,14 +45,14 @@ export function createBackupService(keeper: Keeper) {
     async function make(pacing: Pacing): Promise<Backup> {
         if (previousPath) await files.remove(previousPath);
         const { listed, ...contents } = await closing(files.openWriter(spoolPath), (spool) =>
-            takeInventory(keeper, spool, phase(pacing, 0, 0.35))
+            takeInventory(keeper, spool, scalePacing(pacing, 0, 0.35))
         );
         await closing(files.openReader(spoolPath), (spool) =>
             closing(files.openWriter(partialPath), (archive) =>
-                writeArchive(keeper, { listed, spool, archive }, phase(pacing, 0.35, 0.65))
+                writeArchive(keeper, { listed, spool, archive }, scalePacing(pacing, 0.35, 0.65))
             )
         );
-        const sizeBytes = await verify(phase(pacing, 0.65, 1));
+        const sizeBytes = await verify(scalePacing(pacing, 0.65, 1));
 
         const time = inJapan(clock.now()).format('YYYY-MM-DD-HHmm');
         const path = outbox.pathOf(`yamashiori-${time}.tar`);

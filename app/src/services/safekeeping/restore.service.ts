@@ -1,7 +1,6 @@
-import type { Pacing } from '@yamashiori/core/formats/pacing';
+import { scalePacing, type Pacing } from '@yamashiori/core/formats/pacing';
 import { Refusal } from '@yamashiori/core/refusal';
 import type { BackupFile } from './backup/checkBackup';
-import { phase } from './backup/longJob';
 import { mergeStaged } from './backup/mergeStaged';
 import { reopenStage, stage, STAGE } from './backup/stage';
 import { KINDS, type Counts } from './collections/collection';
@@ -59,14 +58,14 @@ export async function createRestoreService(keeper: Keeper) {
                 await settle();
                 let paths: string[];
                 try {
-                    paths = await stage(keeper, file, phase(pacing, 0, COMMITTED_AT));
+                    paths = await stage(keeper, file, scalePacing(pacing, 0, COMMITTED_AT));
                     await keyValues.setItem(MARKER, 'true');
                 } catch (error) {
                     await files.remove(STAGE);
                     throw error;
                 }
                 pacing.onProgress?.(COMMITTED_AT);
-                return finish(paths, phase(pacing, COMMITTED_AT, 1));
+                return finish(paths, scalePacing(pacing, COMMITTED_AT, 1));
             }),
     };
 }

@@ -2,7 +2,7 @@ import { UNKNOWN_FACTS } from '../../record/facts';
 import { point } from '../../track/testing/walks';
 import { readHikeFile } from '../readHikeFile';
 import { encoded, fileOf } from '../testing/files';
-import { writeLogbookCsv, writePointsCsv } from './write';
+import { formatLogbookCsvChunks, formatPointsCsvChunks } from './write';
 
 const read = (content, options) => readHikeFile(fileOf('a.csv', content), options);
 const factsIn = async (content, options) =>
@@ -148,7 +148,7 @@ describe('a track', () => {
 
     test.each(['ja', 'en'])('comes back the same from an export in %s', async (language) => {
         const { hikes } = await read(
-            writePointsCsv({ name: '=燕岳', note: 'a\nb', track }, language)
+            [...formatPointsCsvChunks({ name: '=燕岳', note: 'a\nb', track }, language)].join('')
         );
         expect(hikes).toMatchObject([{ track, facts: { name: '=燕岳', note: 'a\nb' } }]);
     });
@@ -188,7 +188,7 @@ describe.each(['ja', 'en'])('an exported logbook in %s', (language) => {
         highestM: 2763,
         movingMin: 15,
     };
-    const text = writeLogbookCsv([{ ...UNKNOWN_FACTS, ...facts }], language);
+    const text = [...formatLogbookCsvChunks([{ ...UNKNOWN_FACTS, ...facts }], language)].join('');
 
     test('opens in Excel with plain numbers and no formula', () => {
         expect(text).toMatch(/^\ufeff.*\r\n.*,1234,.*,"'=SUM\(A1\)",\r\n$/);

@@ -1,7 +1,9 @@
 import Papa from 'papaparse';
 import { Refusal } from '../../refusal';
+import { pacer, type Pacing } from '../pacing';
 import { excerpt } from '../plain';
 import { columnsOf, type Column, type Columns } from './headings';
+import { rejectMojibake } from './text';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
@@ -21,6 +23,7 @@ export interface Table {
 
 const DELIMITERS = [',', '\t', ';', '|', '，'];
 const HEADER_WITHIN_ROWS = 30;
+const CHUNK_LENGTH = 262_144;
 /** What a spreadsheet would run, and text that only looks as if it had been made safe already. */
 const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
 
@@ -28,40 +31,60 @@ const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
 const UNIT_CELL = /^[([]?(km|mi|m|ft|h|min|s|時間|分|deg|°|-|)[)\]]?$/i;
 
 function findHeader(text: string) {
-    let best = { delimiter: ',', index: 0, columns: {} as Columns, known: 1 };
+    let best = { delimiter: ',', rowNumber: 0, headings: [''], columns: {} as Columns, known: 1 };
     for (const delimiter of DELIMITERS) {
         const options = { delimiter, newline: '\n', preview: HEADER_WITHIN_ROWS } as const;
         Papa.parse<string[]>(text.slice(0, 65_536), options).data.forEach((cells, index) => {
             const columns = columnsOf(cells);
             const known = Object.keys(columns).length;
-            if (known > best.known) best = { delimiter, index, columns, known };
+            if (known <= best.known) return;
+            const headings = cells.map((cell) => cell.trim());
+            best = { delimiter, rowNumber: index + 1, headings, columns, known };
         });
     }
     if (best.known < 2) throw new Refusal('logbook.errors.csvHeader');
     return best;
 }
 
-export function readTable(content: string): Table {
-    const text = content.replace(/[\ufeff\u200b\u001a]/g, '').replace(/\r+\n?/g, '\n');
-    // A control character also makes the decoder give up, which would garble every name.
-    const control = text.search(/[\0-\x07\x1b]/);
-    if (control >= 0) {
-        const line = text.slice(0, control).split('\n').length;
-        throw new Refusal('logbook.errors.csvBinary', { line });
-    }
-    const { delimiter, index, columns } = findHeader(text);
-    const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-    if (errors.length > 0) {
-        throw new Refusal('logbook.errors.csvQuote', { row: (errors[0].row ?? 0) + 1 });
-    }
-    const headings = data[index].map((heading) => heading.trim());
+/** Passes each row to `onRow`, and yields to the event loop between chunks of `text`. */
+function parseRows(text: string, delimiter: string, pacing: Pacing, onRow: (row: Row) => void) {
+    const pace = pacer(pacing);
+    let rowCount = 0;
+    return new Promise<void>((resolve, reject) => {
+        const handleChunk = (chunk: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+            parser.pause();
+            // An error past `data` is in a partial row, which the next chunk parses again.
+            const error = chunk.errors.find(({ row = 0 }) => row < chunk.data.length);
+            if (error) {
+                const row = rowCount + (error.row ?? 0) + 1;
+                reject(new Refusal('logbook.errors.csvQuote', { row }));
+                return;
+            }
+            for (const cells of chunk.data) onRow({ number: ++rowCount, cells });
+            pace(chunk.meta.cursor / text.length)
+                .then(() => parser.resume())
+                .catch(reject);
+        };
+        Papa.parse<string[]>(text, {
+            delimiter,
+            newline: '\n',
+            chunkSize: CHUNK_LENGTH,
+            chunk: handleChunk,
+            complete: () => resolve(),
+        });
+    });
+}
+
+export async function readTable(text: string, pacing: Pacing): Promise<Table> {
+    const { delimiter, rowNumber, headings, columns } = findHeader(text);
     const known = Object.values(columns);
+    rejectMojibake(text, known);
     const rows: Row[] = [];
-    for (let at = index + 1; at < data.length; at++) {
-        const cells = data[at];
+    await parseRows(text, delimiter, pacing, (row) => {
+        const { cells, number } = row;
         const isHeader = known.every((column) => cells[column.index]?.trim() === column.heading);
-        if (!isHeader && cells.some((cell) => cell.trim())) rows.push({ number: at + 1, cells });
-    }
+        if (number > rowNumber && !isHeader && cells.some((cell) => cell.trim())) rows.push(row);
+    });
     if (rows[0]?.cells.every((cell) => UNIT_CELL.test(cell.normalize('NFKC').trim()))) {
         const [units] = rows.splice(0, 1);
         for (const column of known) {
@@ -93,7 +116,6 @@ export function refuseIfShifted(row: Row, { headings }: Table): void {
     }
 }
 
-/** The byte order mark is what makes Japanese Excel read UTF-8. */
-export function writeTable(rows: (string | number | null)[][]): string {
-    return `\ufeff${Papa.unparse(rows, { newline: '\r\n', escapeFormulae: FORMULA })}\r\n`;
+export function formatRows(rows: (string | number | null)[][]): string {
+    return `${Papa.unparse(rows, { newline: '\r\n', escapeFormulae: FORMULA })}\r\n`;
 }

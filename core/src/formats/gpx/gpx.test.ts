@@ -28,6 +28,12 @@ describe('reading', () => {
         expect(await readHikeFile(file)).toEqual(await readHikeFile(fileOf('a.gpx', NAMED)));
     });
 
+    test('decodes characters that span the chunks of a file over 4 MB', async () => {
+        const name = '槍⛰🗻'.repeat(410_000);
+        const [hike] = await hikesIn(trk(name, [point(36)]));
+        expect(hike.facts.name).toBe(name);
+    });
+
     test('tells that a file which ends inside a character is cut', async () => {
         const bytes = encoded(NAMED, 'UTF8').slice(0, NAMED.indexOf('表') + 4);
         await expect(readGpxFile(fileOf('a.gpx', bytes))).rejects.toThrow(/gpxCut.*"line":4/);
@@ -100,6 +106,19 @@ describe('refusing', () => {
             key: `logbook.errors.${fault}`,
             details: { line: 800, column },
         });
+    });
+
+    test.each([
+        ['many lines', '\n', { line: 3001, column: 6 }],
+        ['one line', '', { line: 1, column: 32 + 3000 * trkpt(36).length + 6 }],
+    ])('locates a fault past the first chunk of a file with %s', async (_, separator, expected) => {
+        const text = gpxOf([(trkpt(36) + separator).repeat(3000), '</trk>']);
+        await expect(trackIn(text)).rejects.toMatchObject({ details: expected });
+    });
+
+    test('does not report a bare ampersand as truncation', async () => {
+        const text = gpxOf([trkpt(36)], '<gpx><name>槍 & 穂高</name>');
+        await expect(readGpx(text)).rejects.toThrow(/gpxUnescaped/);
     });
 
     test('a file over the limit is not even read', async () => {

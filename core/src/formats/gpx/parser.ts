@@ -4,15 +4,16 @@ import { parseInstant } from '../instant';
 import { isOnGlobe, readDecimal } from '../plain';
 import type { Gpx, GpxRoute, GpxTrack, Waypoint } from './model';
 
-type GpxFault = 'gpxBroken' | 'gpxCut' | 'gpxPosition' | 'gpxTime' | 'notGpx';
+export type GpxFault =
+    'gpxBroken' | 'gpxCut' | 'gpxPosition' | 'gpxTime' | 'gpxUnescaped' | 'notGpx';
 
 /**
- * A parser that fills `gpx` as text is written to it. It calls `refuse` with the number of
- * characters that it had read when it met a fault.
+ * A parser that fills `gpx` as text is written to it. It calls `refuse` with a fault's offset
+ * in the text of the current `write`, or with 0 from `end`.
  */
 export function gpxParser(
     gpx: Gpx,
-    refuse: (fault: GpxFault, read: number, value?: string) => never
+    refuse: (fault: GpxFault, offset: number, value?: string) => never
 ) {
     const xml = new SaxesParser();
     const parents: string[] = [];
@@ -27,12 +28,16 @@ export function gpxParser(
     let pointEnd = -1;
     let written = 0;
     let ending = false;
+    /** If the parser has not seen this tag as one, a bare `&` or `<!--` has consumed it. */
+    let hasEndTag = false;
+
+    const getOffset = () => xml.position - written;
 
     /** Null for a place off the globe, which is how some loggers mark a pause. */
     function openPoint(attributes: Record<string, string>): TrackPoint | null {
         const lat = readDecimal(attributes.lat);
         const lon = readDecimal(attributes.lon);
-        if (lat === null || lon === null) refuse('gpxPosition', xml.position);
+        if (lat === null || lon === null) refuse('gpxPosition', getOffset());
         pointElement = element;
         return isOnGlobe(lat, lon) ? { t: null, lat, lon, ele: null } : null;
     }
@@ -55,7 +60,7 @@ export function gpxParser(
         if (field === 'ele') owner.ele = readDecimal(text);
         else if (field === 'time') {
             owner.t = parseInstant(text, 'Z');
-            if (owner.t === null && text.trim() !== '') refuse('gpxTime', xml.position, text);
+            if (owner.t === null && text.trim() !== '') refuse('gpxTime', getOffset(), text);
         } else if (field === 'name' && waypoint) waypoint.name = text.trim() || null;
     }
 
@@ -85,7 +90,7 @@ export function gpxParser(
             if (element === 'wpt') openWaypoint(attributes, gpx.waypoints);
             else if (element === 'trk') track = { name: null, note: '', track: [] };
             else if (element === 'rte') route = { name: null, note: '', points: [] };
-        } else if (parent === '' && element !== 'gpx') refuse('notGpx', xml.position);
+        } else if (parent === '' && element !== 'gpx') refuse('notGpx', getOffset());
     });
     xml.on('closetag', () => {
         const closed = element;
@@ -99,13 +104,16 @@ export function gpxParser(
     const collect = (piece: string) => void (text += piece);
     xml.on('text', collect);
     xml.on('cdata', collect);
-    xml.on('error', () => (ending ? refuse('gpxCut', written) : refuse('gpxBroken', xml.position)));
+    xml.on('error', () =>
+        ending ? refuse(hasEndTag ? 'gpxUnescaped' : 'gpxCut', 0) : refuse('gpxBroken', getOffset())
+    );
 
     return {
         /** Returns the open segment if the text ended exactly at the end of one of its points. */
         write(chunk: string): TrackPoint[] | null {
             xml.write(chunk);
             written += chunk.length;
+            hasEndTag ||= chunk.includes('</gpx>');
             return pointEnd === written ? segment : null;
         },
         end() {

@@ -4,11 +4,12 @@ import type { TrackPoint } from '../../track/model';
 import { parseInstant } from '../instant';
 import { pacer, type Pacing } from '../pacing';
 import { excerpt, isOnGlobe, readDecimal } from '../plain';
-import { textOf, type SourceFile } from '../sourceFile';
+import { readTextChunks, splitText, type SourceFile, type TextChunk } from '../sourceFile';
 import type { Gpx } from './model';
-import { gpxParser } from './parser';
+import { gpxParser, type GpxFault } from './parser';
 
-const CHUNK_LENGTH = 32_768;
+/** How much text the XML parser gets before `readPlainPoints` is tried again. */
+const XML_WRITE_LENGTH = 2048;
 const POINT_END = '</trkpt>';
 const PLAIN_POINT =
     /[ \t\r\n]*<trkpt lat="([-\d.]+)" lon="([-\d.]+)">[ \t\r\n]*(?:<ele>([-\d.]*)<\/ele>[ \t\r\n]*)?(?:<time>([-+:.\dTZ]+)<\/time>[ \t\r\n]*)?<\/trkpt>/y;
@@ -20,7 +21,7 @@ const PLAIN_POINT =
 function readPlainPoints(text: string, from: number, segment: TrackPoint[]): number {
     let at = from;
     PLAIN_POINT.lastIndex = at;
-    while (at - from < CHUNK_LENGTH) {
+    while (at < text.length) {
         const match = PLAIN_POINT.exec(text);
         if (!match) break;
         const t = match[4] ? parseInstant(match[4], 'Z') : null;
@@ -32,39 +33,55 @@ function readPlainPoints(text: string, from: number, segment: TrackPoint[]): num
     return at;
 }
 
-/** The line and column of the last of the first `length` characters. */
-function placeOf(text: string, length: number) {
-    const lines = text
-        .slice(0, length)
-        .trimEnd()
-        .split(/\r\n?|\n/);
-    return { line: lines.length, column: Math.max(1, lines[lines.length - 1].length) };
+interface TextPosition {
+    line: number;
+    column: number;
 }
 
-/** Reads GPX 1.0 or 1.1. It must be well-formed XML, but need not be valid against the schema. */
-export async function readGpx(text: string, pacing: Pacing = {}): Promise<Gpx> {
+/** The position of the last character of `text`, which follows the character at `start`. */
+function advancePosition(start: TextPosition, text: string): TextPosition {
+    const lines = text.split('\n');
+    const lastLineLength = lines[lines.length - 1].length;
+    return {
+        line: start.line + lines.length - 1,
+        column: lines.length === 1 ? start.column + lastLineLength : lastLineLength,
+    };
+}
+
+/** Parses GPX 1.0 or 1.1. It must be well-formed XML, but need not be valid against the schema. */
+export async function parseGpxChunks(chunks: Iterable<TextChunk>, pacing: Pacing): Promise<Gpx> {
     const gpx: Gpx = { name: null, tracks: [], routes: [], waypoints: [] };
-    // XML allows nothing before its declaration, but pasted files often start with an empty line.
-    let at = Math.max(0, text.search(/\S/));
-    let bypassed = at;
-    if (text[at] !== '<') throw new Refusal('logbook.errors.notGpx', placeOf(text, at + 1));
-    const parser = gpxParser(gpx, (fault, read, value = '') => {
-        const details = { ...placeOf(text, read + bypassed), value: excerpt(value) };
+    let chunkText = '';
+    let chunkStart: TextPosition = { line: 1, column: 0 };
+    /** The index in `chunkText` of the first character that is not parsed yet. */
+    let index = 0;
+    let hasMarkup = false;
+
+    function throwFault(fault: GpxFault, offset: number, value = ''): never {
+        const precedingText = chunkText.slice(0, index + offset).trimEnd();
+        const { line, column } = advancePosition(chunkStart, precedingText);
+        const details = { line, column: Math.max(1, column), value: excerpt(value) };
         throw new Refusal(`logbook.errors.${fault}`, details);
-    });
+    }
+
+    const parser = gpxParser(gpx, throwFault);
     const pace = pacer(pacing);
-    for (let paceAt = 0; at < text.length;) {
-        if (at >= paceAt) {
-            await pace(at / text.length);
-            paceAt = at + CHUNK_LENGTH;
+    for (const { text, progress } of chunks) {
+        await pace(progress);
+        chunkStart = advancePosition(chunkStart, chunkText);
+        chunkText = text;
+        // XML allows nothing before its declaration, but pasted files often start with a blank line.
+        index = hasMarkup ? 0 : text.length - text.trimStart().length;
+        while (index < text.length) {
+            if (!hasMarkup && text[index] !== '<') throwFault('notGpx', 1);
+            hasMarkup = true;
+            const ahead = text.slice(index, index + XML_WRITE_LENGTH);
+            const pointEnd = ahead.lastIndexOf(POINT_END);
+            const markup = pointEnd < 0 ? ahead : ahead.slice(0, pointEnd + POINT_END.length);
+            const segment = parser.write(markup);
+            index += markup.length;
+            if (segment) index = readPlainPoints(text, index, segment);
         }
-        const ahead = text.slice(at, at + CHUNK_LENGTH / 16);
-        const pointEnd = ahead.lastIndexOf(POINT_END);
-        const chunk = pointEnd < 0 ? ahead : ahead.slice(0, pointEnd + POINT_END.length);
-        const segment = parser.write(chunk);
-        const parsedTo = at + chunk.length;
-        at = segment ? readPlainPoints(text, parsedTo, segment) : parsedTo;
-        bypassed += at - parsedTo;
     }
     parser.end();
     for (const { track } of gpx.tracks) forgetFalseHeights(track.flat());
@@ -72,6 +89,10 @@ export async function readGpx(text: string, pacing: Pacing = {}): Promise<Gpx> {
     return gpx;
 }
 
-export async function readGpxFile(file: SourceFile, pacing?: Pacing): Promise<Gpx> {
-    return readGpx(await textOf(file), pacing);
+export function readGpx(text: string, pacing: Pacing = {}): Promise<Gpx> {
+    return parseGpxChunks(splitText(text), pacing);
+}
+
+export async function readGpxFile(file: SourceFile, pacing: Pacing = {}): Promise<Gpx> {
+    return parseGpxChunks(await readTextChunks(file), pacing);
 }

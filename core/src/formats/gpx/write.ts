@@ -1,5 +1,6 @@
 import { escapeMarkup } from '../../text/markup';
 import type { TrackPoint } from '../../track/model';
+import { splitIntoBatches } from '../batches';
 import { plainDecimal, utcText } from '../plain';
 import type { Gpx, Waypoint } from './model';
 
@@ -13,34 +14,41 @@ function pointElement(tag: string, { lat, lon, ele, t }: TrackPoint, more = ''):
     const height = ele === null ? '' : `<ele>${plainDecimal(ele)}</ele>`;
     const time = t === null ? '' : `<time>${utcText(t)}</time>`;
     const place = `lat="${plainDecimal(lat)}" lon="${plainDecimal(lon === 180 ? -180 : lon)}"`;
-    return `<${tag} ${place}>${height}${time}${more}</${tag}>`;
+    return `<${tag} ${place}>${height}${time}${more}</${tag}>\n`;
 }
 
-const named = (tag: string) => (point: Waypoint) =>
-    pointElement(tag, point, field('name', point.name));
+function* formatWaypoints(tag: string, waypoints: Waypoint[]): Generator<string> {
+    for (const batch of splitIntoBatches(waypoints)) {
+        yield batch.map((point) => pointElement(tag, point, field('name', point.name))).join('');
+    }
+}
 
-/** GPX 1.1, with elements in the order that its schema demands. */
-export function writeGpx(gpx: Partial<Gpx>): string {
+/** GPX 1.1 in chunks, with elements in the order that its schema requires. */
+export function* formatGpxChunks(gpx: Partial<Gpx>): Generator<string> {
     const { name = null, waypoints = [], routes = [], tracks = [] } = gpx;
-    return [
-        '<?xml version="1.0" encoding="UTF-8"?>',
-        '<gpx version="1.1" creator="Yamashiori" xmlns="http://www.topografix.com/GPX/1/1">',
-        `<metadata>${field('name', name)}</metadata>`,
-        ...waypoints.map(named('wpt')),
-        ...routes.flatMap((route) => [
-            `<rte>${field('name', route.name)}${field('desc', route.note)}`,
-            route.points.map(named('rtept')).join('\n'),
-            '</rte>',
-        ]),
-        ...tracks.flatMap((track) => [
-            `<trk>${field('name', track.name)}${field('desc', track.note)}`,
-            ...track.track.flatMap((segment) => [
-                '<trkseg>',
-                segment.map((point) => pointElement('trkpt', point)).join('\n'),
-                '</trkseg>',
-            ]),
-            '</trk>',
-        ]),
-        '</gpx>\n',
-    ].join('\n');
+    yield '<?xml version="1.0" encoding="UTF-8"?>\n';
+    yield '<gpx version="1.1" creator="Yamashiori" xmlns="http://www.topografix.com/GPX/1/1">\n';
+    yield `<metadata>${field('name', name)}</metadata>\n`;
+    yield* formatWaypoints('wpt', waypoints);
+    for (const route of routes) {
+        yield `<rte>${field('name', route.name)}${field('desc', route.note)}\n`;
+        yield* formatWaypoints('rtept', route.points);
+        yield '</rte>\n';
+    }
+    for (const track of tracks) {
+        yield `<trk>${field('name', track.name)}${field('desc', track.note)}\n`;
+        for (const segment of track.track) {
+            yield '<trkseg>\n';
+            for (const batch of splitIntoBatches(segment)) {
+                yield batch.map((point) => pointElement('trkpt', point)).join('');
+            }
+            yield '</trkseg>\n';
+        }
+        yield '</trk>\n';
+    }
+    yield '</gpx>\n';
+}
+
+export function writeGpx(gpx: Partial<Gpx>): string {
+    return [...formatGpxChunks(gpx)].join('');
 }

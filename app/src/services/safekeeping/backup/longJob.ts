@@ -1,4 +1,3 @@
-import type { Pacing } from '@yamashiori/core/formats/pacing';
 import { Refusal } from '@yamashiori/core/refusal';
 import type { Files } from '../../../interfaces/files';
 
@@ -10,11 +9,6 @@ export async function requireRoom(files: Files, bytes: number): Promise<void> {
     if ((await files.freeBytes()) < needed) {
         throw new Refusal('safekeeping.errors.noRoom', { megabytes: Math.ceil(needed / 1e6) });
     }
-}
-
-/** The pacing of one phase, which fills the job's progress bar from `from` to `to`. */
-export function phase({ signal, onProgress }: Pacing, from: number, to: number): Pacing {
-    return { signal, onProgress: (fraction) => onProgress?.(from + fraction * (to - from)) };
 }
 
 export async function closing<Handle extends { close(): Promise<void> }, Result>(
