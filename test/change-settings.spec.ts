@@ -30,3 +30,11 @@ test('settings take effect at once, survive a restart, and say when they cannot 
     await expect(hiker.text(/^Not saved/)).toBeVisible();
     await expect(hiker.toggle('Alerts')).toBeChecked();
 });
+
+test('a licence opens with its copyright notice and terms', async ({ hiker }) => {
+    await hiker.launch();
+    await hiker.openTab('Settings');
+    await hiker.tap(/^Licences/);
+    await hiker.tap(/m-plus-1p/);
+    await expect(hiker.sheet).toContainText(/Copyright.*SIL OPEN FONT LICENSE/);
+});

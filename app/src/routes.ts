@@ -43,6 +43,7 @@ export type Routes = {
     HighlightCard: { recordId: string };
     Timelapse: { recordId: string };
     Credits: undefined;
+    Licences: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -3,7 +3,6 @@ import { Card } from '../Card/Card';
 import { Column } from '../Layout/Layout';
 import { Screen } from '../Screen/Screen';
 import { Text } from '../Text/Text';
-import software from './software.json';
 import { SOURCES } from './sources';
 
 function Credit({ title, notice }: { title: string; notice: string }) {
@@ -32,11 +31,6 @@ export function Credits() {
                     ))}
                 </Card>
             ))}
-            <Card title={t('safekeeping.credits.groups.software')}>
-                {Object.entries(software).map(([licence, packages]) => (
-                    <Credit key={licence} title={licence} notice={packages.join(', ')} />
-                ))}
-            </Card>
         </Screen>
     );
 }

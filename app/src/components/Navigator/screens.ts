@@ -11,6 +11,7 @@ import { HighlightCard } from '../HighlightCard/HighlightCard';
 import { Hike } from '../Hike/Hike';
 import { HikeStart } from '../HikeStart/HikeStart';
 import { ImportPreview } from '../ImportPreview/ImportPreview';
+import { Licences } from '../Licences/Licences';
 import { MapDownload } from '../Maps/MapDownload';
 import { Maps } from '../Maps/Maps';
 import { SavedMap } from '../Maps/SavedMap';
@@ -42,6 +43,7 @@ export const SCREENS: { [Name in keyof Routes]: () => ComponentType<ScreenProps<
     Hike: () => Hike,
     HikeStart: () => HikeStart,
     ImportPreview: () => ImportPreview,
+    Licences: () => Licences,
     MapDownload: () => MapDownload,
     Maps: () => Maps,
     SavedMap: () => SavedMap,

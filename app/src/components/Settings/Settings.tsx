@@ -27,6 +27,13 @@ export function Settings() {
                 detail={t('safekeeping.credits.detail')}
                 onPress={() => navigation.navigate('Credits')}
             />
+            <ListRow
+                carded
+                icon="license"
+                title={t('safekeeping.credits.licences')}
+                detail={t('safekeeping.credits.licencesDetail')}
+                onPress={() => navigation.navigate('Licences')}
+            />
         </Screen>
     );
 }

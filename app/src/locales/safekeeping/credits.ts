@@ -3,14 +3,15 @@ import { bilingual } from '../bilingual';
 export const credits = bilingual(
     {
         title: 'Credits',
-        detail: 'Maps, data and open-source software',
+        detail: 'Where the maps and data come from',
+        licences: 'Licences',
+        licencesDetail: 'Open-source software',
         groups: {
             maps: 'Maps and heights',
             trails: 'Trails and courses',
             places: 'Mountains and places',
             weather: 'Weather',
             design: 'Type and icons',
-            software: 'Open-source software',
         },
         sources: {
             gsiTiles: 'Map tiles: Geospatial Information Authority of Japan (GSI)',
@@ -31,15 +32,16 @@ export const credits = bilingual(
         },
     },
     {
-        title: '出典とライセンス',
-        detail: '地図・データ・オープンソースソフトウェア',
+        title: '出典',
+        detail: '地図とデータの提供元',
+        licences: 'ライセンス',
+        licencesDetail: 'オープンソースソフトウェア',
         groups: {
             maps: '地図と標高',
             trails: '登山道とコース',
             places: '山と施設',
             weather: '気象',
             design: '書体とアイコン',
-            software: 'オープンソースソフトウェア',
         },
         sources: {
             gsiTiles: '地図：国土地理院',
