@@ -47,6 +47,9 @@ export function createPlanStorage(context: StorageContext) {
                 if (newer) await write(stamp, plan);
                 return newer;
             }),
+        /** Stores an earlier state of a plan. A null `stamp` deletes it without a tombstone. */
+        revertPlan: (id: string, stamp: Stamp | null, plan: Plan | null) =>
+            context.database.inTurn(() => (stamp ? write(stamp, plan) : entries.remove(id))),
         versions: async () => (await entries.all()).map(versionOf),
         async version(id: string): Promise<Version | null> {
             const entry = await entries.get(id);

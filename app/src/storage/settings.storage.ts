@@ -44,6 +44,7 @@ export function createSettingsStorage(context: StorageContext) {
             });
             return updated.values;
         },
+        replaceAll: (settings: DatedSettings) => stored.update(() => settings),
         /** Takes each setting that was chosen later there than here. Sync is chosen on each phone. */
         async adopt(theirs: DatedSettings): Promise<void> {
             await stored.update((current) => {

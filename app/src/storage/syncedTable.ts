@@ -90,6 +90,11 @@ export function syncedTable<Item extends Stamp>(
             const item = schema.parse({ ...changed, deviceId, updatedAt: changed.updatedAt + 1 });
             await put(tx, item, item);
         },
+        /** Stores an earlier state of a row. A null `stamp` deletes it without a tombstone. */
+        async revertRow(tx: Database, id: string, stamp: Stamp | null, item: Item | null) {
+            if (stamp) await put(tx, stamp, item);
+            else await tx.run(`DELETE FROM ${table} WHERE id = ?`, [id]);
+        },
         async bury(tx: Database, id: string): Promise<void> {
             await put(tx, await nextStamp(tx, id), null);
         },

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Files } from '../../interfaces/files';
 import type { Hashing } from '../../interfaces/safekeeping/hashing';
 import { parseStored } from '../../storage/parseStored';
 
@@ -14,4 +15,13 @@ export const parseBytes = <Value>(bytes: Uint8Array, schema: z.ZodType<Value>) =
 export async function sha256Hex(hashing: Hashing, bytes: Uint8Array): Promise<string> {
     const digest = new Uint8Array(await hashing.sha256(bytes));
     return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** Returns the SHA-256 of the file at `path`, or null if it does not exist. */
+export async function hashFile(
+    { files, hashing }: { files: Files; hashing: Hashing },
+    path: string
+): Promise<string | null> {
+    if ((await files.sizeOf(path)) === null) return null;
+    return sha256Hex(hashing, await files.read(path));
 }

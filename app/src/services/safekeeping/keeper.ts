@@ -1,5 +1,6 @@
 import { planSchema, type Plan } from '@yamashiori/core/plan/model';
 import pLimit from 'p-limit';
+import { createRestoreJournalStorage } from '../../storage/restoreJournal.storage';
 import type { Base } from '../base';
 import type { LogbookServices } from '../logbook';
 import type { PlanningServices } from '../planning';
@@ -16,6 +17,7 @@ function planCollection({ planStorage }: PlanningServices): Collection<Plan> {
         get: planStorage.get,
         merge: (plan) => planStorage.put(plan, plan),
         bury: async (stamp) => void (await planStorage.put(stamp, null)),
+        revertItem: (id, { stamp, item }) => planStorage.revertPlan(id, stamp, item),
     };
 }
 
@@ -30,7 +32,8 @@ export function createKeeper(given: Base & LogbookServices & PlanningServices) {
     ];
     /** Keeps sync from changing anything under a backup or a restore. */
     const exclusively = pLimit(1);
-    return { ...given, collections, exclusively };
+    const restoreJournal = createRestoreJournalStorage(given.storage);
+    return { ...given, collections, exclusively, restoreJournal };
 }
 
 export type Keeper = ReturnType<typeof createKeeper>;

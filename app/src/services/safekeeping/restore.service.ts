@@ -1,6 +1,7 @@
 import { scalePacing, type Pacing } from '@yamashiori/core/formats/pacing';
 import { Refusal } from '@yamashiori/core/refusal';
 import type { BackupFile } from './backup/checkBackup';
+import { rollBackMerge } from './backup/journal';
 import { mergeStaged } from './backup/mergeStaged';
 import { reopenStage, stage, STAGE } from './backup/stage';
 import { KINDS, type Counts } from './collections/collection';
@@ -13,13 +14,15 @@ const MARKER = 'restoreCommitted';
 export const COMMITTED_AT = 0.6;
 
 export async function createRestoreService(keeper: Keeper) {
-    const { adapters, events, exclusively } = keeper;
+    const { adapters, events, exclusively, records, restoreJournal } = keeper;
     const { files, keyValues } = adapters;
     const isCommitted = async () => (await keyValues.getItem(MARKER)) !== null;
 
     async function finish(paths: string[], pacing: Pacing = {}): Promise<Counts> {
         try {
             const counts = await mergeStaged(keeper, paths, pacing);
+            await restoreJournal.clearRows();
+            await records.promoteDrafts();
             await keyValues.removeItem(MARKER);
             await files.remove(STAGE);
             return counts;
@@ -30,14 +33,16 @@ export async function createRestoreService(keeper: Keeper) {
         }
     }
 
-    async function finishInterrupted(): Promise<void> {
+    /** Completes an interrupted merge if its staged files are intact, and rolls it back otherwise. */
+    async function recoverInterruptedMerge(): Promise<void> {
         const paths = (await isCommitted()) && (await reopenStage(keeper));
         if (paths) await finish(paths);
+        else await rollBackMerge(keeper);
     }
 
     /** Leaves no restore half done and nothing staged. */
     async function settle(): Promise<void> {
-        await finishInterrupted();
+        await recoverInterruptedMerge();
         if (await isCommitted()) {
             await keyValues.removeItem(MARKER);
             events.emit('problem', new Refusal('safekeeping.errors.restoreAgain'));
@@ -46,7 +51,7 @@ export async function createRestoreService(keeper: Keeper) {
     }
 
     // Before any screen can show half a restore. A failure is reported once there is a screen.
-    await finishInterrupted().catch(() => undefined);
+    await recoverInterruptedMerge().catch(() => undefined);
     events.on('foreground', () => {
         exclusively(settle).catch((problem: unknown) => events.emit('problem', problem));
     });

@@ -1,4 +1,7 @@
-/** The version of each item that was last sent to the cloud or received from it. */
+/**
+ * `exchanges` holds the version of each item that was last sent to the cloud or received from it.
+ * `restore_journal` holds the data that an unfinished restore has replaced.
+ */
 export const safekeepingTables = `
     CREATE TABLE exchanges (
         id TEXT PRIMARY KEY,
@@ -6,4 +9,5 @@ export const safekeepingTables = `
         device_id TEXT NOT NULL,
         whole INTEGER NOT NULL
     );
+    CREATE TABLE restore_journal (path TEXT PRIMARY KEY, json TEXT NOT NULL, attachment BLOB);
 `;

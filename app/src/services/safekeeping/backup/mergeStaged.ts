@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@yamashiori/core/formats/batches';
 import { pacer, type Pacing } from '@yamashiori/core/formats/pacing';
 import { isNewer, type Stamp } from '@yamashiori/core/sync/stamp';
 import type { z } from 'zod';
@@ -5,8 +6,12 @@ import { datedSettingsSchema } from '../../../storage/settings.storage';
 import { textOfBytes } from '../bytes';
 import { noCounts, type Collection, type Counts } from '../collections/collection';
 import type { Keeper } from '../keeper';
+import { journalItems, journalSettings, type StagedItem } from './journal';
 import { attachmentPath, itemPath, ownerOf, SETTINGS_PATH } from './layout';
 import { staged } from './stage';
+
+/** Items per journal transaction. The tracks that a batch replaces are in memory together. */
+const JOURNAL_BATCH_SIZE = 20;
 
 /** Merges a checked backup into the hiker's data. Running it again finishes what a kill cut off. */
 export async function mergeStaged(
@@ -14,7 +19,7 @@ export async function mergeStaged(
     stagedPaths: string[],
     { onProgress }: Pacing
 ): Promise<Counts> {
-    const { adapters, storage, settings, records, collections } = keeper;
+    const { adapters, storage, settings, collections } = keeper;
     const pace = pacer({ onProgress });
     const read = async <Value>(path: string, schema: z.ZodType<Value>) =>
         schema.parse(JSON.parse(textOfBytes(await adapters.files.read(path))));
@@ -27,27 +32,32 @@ export async function mergeStaged(
     }
 
     const paths = new Set(stagedPaths);
-    const counts = noCounts();
-    let done = 0;
-    for (const path of paths) {
-        await pace(done++ / paths.size);
+    const members = stagedPaths.flatMap((path) => {
         const owner = ownerOf(path, collections);
-        if (!owner || path !== itemPath(owner.collection, owner.id)) continue;
-
-        const { collection, id } = owner;
-        const item = await revived(collection, await read(staged(path), collection.schema));
-        const attached = attachmentPath(collection, id);
-        if (
-            await collection.merge(item, attached && paths.has(attached) ? staged(attached) : null)
-        ) {
-            counts[collection.kind]++;
+        const isItem = owner && path === itemPath(owner.collection, owner.id);
+        return isItem ? [{ path, collection: owner.collection }] : [];
+    });
+    const counts = noCounts();
+    let mergedCount = 0;
+    for (const batch of splitIntoBatches(members, JOURNAL_BATCH_SIZE)) {
+        const items: StagedItem[] = [];
+        for (const { path, collection } of batch) {
+            const item = await revived(collection, await read(staged(path), collection.schema));
+            items.push({ collection, item });
+        }
+        await journalItems(keeper, items);
+        for (const { collection, item } of items) {
+            await pace(mergedCount++ / members.length);
+            const path = attachmentPath(collection, item.id);
+            const stagedPath = path && paths.has(path) ? staged(path) : null;
+            if (await collection.merge(item, stagedPath)) counts[collection.kind]++;
         }
     }
 
     if (paths.has(SETTINGS_PATH)) {
+        await journalSettings(keeper);
         await storage.settings.adopt(await read(staged(SETTINGS_PATH), datedSettingsSchema));
         await settings.update({});
     }
-    await records.promoteDrafts();
     return counts;
 }

@@ -1,6 +1,6 @@
 import type { Pacing } from '@yamashiori/core/formats/pacing';
 import { z } from 'zod';
-import { jsonBytes, parseBytes } from '../bytes';
+import { hashFile, jsonBytes, parseBytes, sha256Hex } from '../bytes';
 import type { Keeper } from '../keeper';
 import { checkBackup, type BackupFile } from './checkBackup';
 import { requireRoom } from './longJob';
@@ -8,34 +8,38 @@ import { requireRoom } from './longJob';
 export const STAGE = 'restore';
 export const staged = (path: string) => `${STAGE}/${path}`;
 
-const SIZES = staged('sizes.json');
+const CHECKSUMS_PATH = staged('checksums.json');
 const isMedia = (path: string) => !path.endsWith('.json');
 
 /** Checks a backup and unpacks it beside the hiker's data, which it leaves alone. Gives its paths. */
 export async function stage(keeper: Keeper, file: BackupFile, pacing: Pacing): Promise<string[]> {
-    const { files } = keeper.adapters;
+    const { files, hashing } = keeper.adapters;
     await requireRoom(files, file.sizeBytes);
-    const sizes: Record<string, number> = {};
+    const checksums: Record<string, string> = {};
     let forDatabaseBytes = 0;
-    await checkBackup(keeper, file, pacing, (path, content) => {
-        sizes[path] = content.length;
+    await checkBackup(keeper, file, pacing, async (path, content) => {
+        checksums[path] = await sha256Hex(hashing, content);
         if (!isMedia(path)) forDatabaseBytes += content.length;
-        return files.write(staged(path), content);
+        await files.write(staged(path), content);
     });
-    await files.write(SIZES, jsonBytes(sizes));
+    await files.write(CHECKSUMS_PATH, jsonBytes(checksums));
     await requireRoom(files, forDatabaseBytes);
-    return Object.keys(sizes);
+    return Object.keys(checksums);
 }
 
-/** The paths that an earlier run staged. Null if files are lost or short, as after a power cut. */
-export async function reopenStage({ adapters: { files } }: Keeper): Promise<string[] | null> {
-    if ((await files.sizeOf(SIZES)) === null) return null;
-    const sizes = parseBytes(await files.read(SIZES), z.record(z.string(), z.number()));
-    if (!sizes) return null;
-    for (const [path, size] of Object.entries(sizes)) {
-        // Media that has been merged already is in its own place, under the same path.
-        const found = (await files.sizeOf(staged(path))) ?? (await files.sizeOf(path));
-        if (found !== size) return null;
+/** Returns the paths that an earlier run staged, or null if a file is missing or corrupt. */
+export async function reopenStage({ adapters }: Keeper): Promise<string[] | null> {
+    const { files } = adapters;
+    if ((await files.sizeOf(CHECKSUMS_PATH)) === null) return null;
+    const checksums = parseBytes(
+        await files.read(CHECKSUMS_PATH),
+        z.record(z.string(), z.string())
+    );
+    if (!checksums) return null;
+    for (const [path, expected] of Object.entries(checksums)) {
+        // The merge moves a media file from `staged(path)` to `path`.
+        const actual = (await hashFile(adapters, staged(path))) ?? (await hashFile(adapters, path));
+        if (actual !== expected) return null;
     }
-    return Object.keys(sizes);
+    return Object.keys(checksums);
 }

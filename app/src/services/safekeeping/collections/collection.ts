@@ -18,6 +18,14 @@ export interface Attachment {
     toStaged(bytes: Uint8Array): Uint8Array | null;
 }
 
+/** A stored state of an item. A tombstone has no `item`; an absent item has no `stamp` either. */
+export interface ItemSnapshot<Item> {
+    stamp: Stamp | null;
+    item: Item | null;
+    /** The result of `Attachment.read`. Null for media, which is immutable. */
+    attachment: Uint8Array | null;
+}
+
 /** One kind of the hiker's data, as backup and sync both see it. The caller announces changes. */
 export interface Collection<Item extends Stamp = Stamp> {
     kind: Kind;
@@ -34,4 +42,6 @@ export interface Collection<Item extends Stamp = Stamp> {
     merge(item: Item, stagedPath: string | null): Promise<boolean>;
     /** Stores a tombstone, unless this phone holds something newer. */
     bury(stamp: Stamp): Promise<void>;
+    /** Stores `snapshot`, even if this phone holds a newer version. */
+    revertItem(id: string, snapshot: ItemSnapshot<Item>): Promise<void>;
 }

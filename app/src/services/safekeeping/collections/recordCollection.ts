@@ -42,6 +42,12 @@ export function recordCollection({ storage, adapters }: Base): Collection<HikeRe
                 return true;
             });
         },
+        revertItem: (id, { stamp, item, attachment }) =>
+            database.write(async (tx) => {
+                const track = attachment ? trackFromJson(textOfBytes(attachment)) : [];
+                await table.revertRow(tx, id, stamp, item);
+                await records.putTrack(tx, id, track);
+            }),
         bury: (stamp) =>
             database.write(async (tx) => {
                 if (await putIfNewer(tx, table, stamp, null)) {

@@ -54,9 +54,7 @@ export async function syncRound(keeper: Keeper, exchanges: ExchangeStorage, paci
     } finally {
         for (const kind of changed) keeper.events.emit('changed', kind);
     }
-    if (changed.has('records')) {
-        await keeper.adapters.files.remove(INCOMING);
-        await keeper.records.promoteDrafts();
-    }
+    if (changed.size > 0) await keeper.adapters.files.remove(INCOMING);
+    if (changed.has('records')) await keeper.records.promoteDrafts();
     if (failure) throw failure;
 }
