@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '../time/japanTime';
 import type { Emit } from './events';
 import { metresApart, type Fix } from './fix';
+import { FASTEST_PACE, restartPaceSample, samplePace } from './pace';
 import { windingM } from './progress';
 import { minutesAt, type GuidedRoute } from './route';
 import type { Guidance } from './state';
@@ -12,9 +14,17 @@ const LONGEST_STEP_M = 300;
 const TURN_M = 200;
 /** With fixes a minute apart, the nearest to a turning point may be this far short of it. */
 const UNSEEN_M = 60;
+/** A leap over the top is a turn back only after this much backward walking. */
+const MIN_RETREAT_M = 50;
 
-function followDirection(state: Guidance, emit: Emit): Pick<Guidance, 'turnM' | 'wrongWay'> {
-    const { turnM, wrongWay, progress } = state;
+/** `correctionM` is the part of the change in progress that was not walked. */
+function followDirection(
+    state: Guidance,
+    correctionM: number,
+    emit: Emit
+): Pick<Guidance, 'turnM' | 'wrongWay'> {
+    const { wrongWay, progress } = state;
+    const turnM = state.turnM + correctionM;
     const againstM = wrongWay ? progress.atM - turnM : turnM - progress.atM;
     if (againstM <= 0) return { turnM: progress.atM, wrongWay };
     if (againstM < (wrongWay ? TURN_M / 2 : TURN_M)) return { turnM, wrongWay };
@@ -57,8 +67,19 @@ function untickAhead(route: GuidedRoute, { reached, progress, turnedBackAt }: Gu
     return { reached: kept, turnedBackAt: null };
 }
 
-/** Draws the consequences of a fix that has moved the progress from `before` to `state`. */
-export function followAdvance(
+/** Whether a fast hiker could have reached the next top between the previous fix and `fix`. */
+function couldHideTop(route: GuidedRoute, before: Guidance, fix: Fix): boolean {
+    const { atM, weighedAt } = before.progress;
+    const previousFix = before.outlierFilter.acceptedFix;
+    if (!weighedAt || !previousFix) return true;
+    const gapMinutes = (fix.at - previousFix.at) / MINUTE_MS;
+    const leg = gapMinutes > 1 && route.legs.find(({ topM }) => topM > atM);
+    if (!leg) return false;
+    return gapMinutes > FASTEST_PACE * (minutesAt(route, leg.topM) - minutesAt(route, atM));
+}
+
+/** The progress has moved to another part of the route, such as from the way up to the way down. */
+function followLeap(
     route: GuidedRoute,
     before: Guidance,
     state: Guidance,
@@ -67,39 +88,50 @@ export function followAdvance(
 ): Guidance {
     const fromM = before.progress.atM;
     const { atM } = state.progress;
-    const { weighedAt } = before.progress;
-    const walkableM = weighedAt ? windingM(metresApart(weighedAt, fix)) + REACHED_M : 0;
-    const leapM = Math.abs(atM - fromM) - walkableM;
-
-    if (leapM > TURN_M) {
-        const skipsTop = route.legs.some(({ topM }) => fromM < topM && topM < atM);
-        if (fromM > TURN_M && skipsTop) emit({ type: 'turned-back' });
-        const halfM = route.lengthM / 2;
-        const turned = !before.deviation.off && (skipsTop || (fromM < halfM && halfM < atM));
-        const landed = {
-            ...state,
-            turnM: atM,
-            wrongWay: false,
-            ...(atM < fromM && untickAhead(route, state)),
-            ...((turned || atM - fromM > halfM) && { turnedBackAt: fix.at }),
-        };
-        return { ...landed, reached: tickCheckpoints(route, landed, [atM, atM], fix, emit) };
+    const skipsTop = route.legs.some(({ topM }) => fromM < topM && topM < atM);
+    const hasRetreated = before.turnM - fromM >= MIN_RETREAT_M;
+    if (skipsTop && hasRetreated && fromM - state.trackedFromM > TURN_M) {
+        emit({ type: 'turned-back' });
     }
+    const halfM = route.lengthM / 2;
+    const turned = !before.deviation.off && (skipsTop || (fromM < halfM && halfM < atM));
+    const landed = {
+        ...state,
+        turnM: atM,
+        wrongWay: false,
+        paceSamples: restartPaceSample(state, fix.at),
+        ...(atM < fromM && untickAhead(route, state)),
+        ...((turned || atM - fromM > halfM) && { turnedBackAt: fix.at }),
+    };
+    return { ...landed, reached: tickCheckpoints(route, landed, [atM, atM], fix, emit) };
+}
+
+/** Draws the consequences of a fix that has moved the progress from `before` to `state`. */
+export function followAdvance(
+    route: GuidedRoute,
+    before: Guidance,
+    state: Guidance,
+    fix: Fix,
+    emit: Emit
+): Guidance {
+    const { atM: fromM, weighedAt } = before.progress;
+    const { atM } = state.progress;
+    const trackedFromM = couldHideTop(route, before, fix) ? atM : Math.min(atM, state.trackedFromM);
+    const walkableM = weighedAt ? windingM(metresApart(weighedAt, fix)) + REACHED_M : 0;
+    const leapM = Math.max(0, Math.abs(atM - fromM) - walkableM);
+    if (leapM > TURN_M) return followLeap(route, before, { ...state, trackedFromM }, fix, emit);
 
     const walked = weighedAt !== null && !before.deviation.off;
-    const direction = followDirection(state, emit);
-    const seen = leapM <= 0 && atM - fromM <= LONGEST_STEP_M;
+    const direction = followDirection(state, Math.sign(atM - fromM) * leapM, emit);
+    const seen = leapM === 0 && atM - fromM <= LONGEST_STEP_M;
     const sweptToM = seen ? atM : Math.min(atM, before.turnM + UNSEEN_M);
-    let { movingMs, courseMinutes } = state.observed;
-    if (walked && !direction.wrongWay && state.motion !== before.motion) {
-        movingMs += state.motion.movingMs - before.motion.movingMs;
-        courseMinutes += minutesAt(route, atM) - minutesAt(route, fromM);
-    }
     return {
         ...state,
+        trackedFromM,
         turnM: direction.turnM,
         wrongWay: direction.wrongWay,
-        observed: { movingMs, courseMinutes },
+        paceSamples:
+            walked && seen ? samplePace(route, state, fix.at) : restartPaceSample(state, fix.at),
         reached: tickCheckpoints(route, state, [walked ? fromM : atM, sweptToM], fix, emit),
     };
 }

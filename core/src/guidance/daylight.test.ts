@@ -5,7 +5,7 @@ import { hikePlanOf } from './plan';
 import { guidedRoute } from './route';
 import { FRESH_GUIDANCE } from './state';
 import { passTime } from './step';
-import { along, hikerOn, onTheDay, roundTrip, spot } from './testing/walks';
+import { along, courseThrough, hikerOn, onTheDay, roundTrip, spot } from './testing/walks';
 
 const SUNSET = onTheDay('18:54');
 const course = roundTrip();
@@ -100,4 +100,12 @@ test('with a night at a hut, each day is held to its own sunset', () => {
     hiker.visit([spot(0, 1000)]);
     expect(reasons(hiker)).toEqual(['late-finish']);
     expect(hiker.heard('sunset')[0].sunsetAt).toBeGreaterThan(hiker.now);
+});
+
+test('a hiker who climbs a loop by its descent gets both sunset warnings', () => {
+    const loop = courseThrough([spot(0, 0), spot(0, 3000), spot(1000, 1000), spot(0, 0)]);
+    const hiker = hikerOn(loop, {}, '13:00');
+    hiker.walk(spot(0, 0), spot(400, 400));
+    hiker.stand(spot(400, 400), 4 * 60 + 50);
+    expect(reasons(hiker)).toEqual(['late-finish', 'not-descending']);
 });

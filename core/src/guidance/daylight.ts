@@ -4,7 +4,7 @@ import { DUSK_MARGIN_MIN } from '../plan/timetable';
 import { daylightOn } from '../sun/daylight';
 import { DAY_MS, HOUR_MS, japanDate, japanInstant, MINUTE_MS } from '../time/japanTime';
 import type { Emit, GuidanceEvent } from './events';
-import { arrivalAt, hasArrived, todaysLeg } from './outlook';
+import { estimateDayEnd, hasArrived, isLoopReversed, todaysLeg } from './outlook';
 import type { GuidedRoute } from './route';
 import type { Guidance } from './state';
 
@@ -35,7 +35,9 @@ export function timedWarnings(route: GuidedRoute | null, state: Guidance, day = 
         [];
     if (!day || isOn(day, state.descentAt)) return warnings;
     const leg = route && todaysLeg(route, state);
-    if (!leg || progress.atM <= Math.min(leg.topM + ARRIVED_M, leg.endM - ARRIVED_M)) {
+    const isAhead = (atM: number) =>
+        (isLoopReversed(state) ? progress.atM - atM : atM - progress.atM) >= -ARRIVED_M;
+    if (!leg || (isAhead(leg.topM) && progress.atM <= leg.endM - ARRIVED_M)) {
         const { sunsetAt } = day;
         warnings.push({
             key: 'not-descending',
@@ -44,7 +46,7 @@ export function timedWarnings(route: GuidedRoute | null, state: Guidance, day = 
         });
     }
     for (const { at, atM } of route?.turnBacks ?? []) {
-        if (isOn(day, at) && progress.atM <= atM + ARRIVED_M) {
+        if (isOn(day, at) && isAhead(atM)) {
             warnings.push({ key: 'turn-back', at, event: { type: 'turn-back-time' } });
         }
     }
@@ -63,7 +65,7 @@ function weighFinish(route: GuidedRoute, state: Guidance, day: Day, now: number,
     const { endM } = todaysLeg(route, state);
     if (endM - state.progress.atM < ARRIVED_M || hasArrived(route, state)) return day;
     const { sunsetAt } = day;
-    const finishAt = arrivalAt(route, state, endM, now);
+    const finishAt = estimateDayEnd(route, state, now);
     if (day.told.includes('late-finish')) {
         // A hiker who has made up the time may lose it again.
         return finishAt < sunsetAt - 2 * FINISH_MARGIN_MS ? rearmed(day) : day;

@@ -1,33 +1,30 @@
 import { indexAtOrBefore, positionAlong } from '../geo/line';
 import { DAY_MS, japanDate, japanInstant, MINUTE_MS } from '../time/japanTime';
 import { sumClimb } from '../track/climb';
+import { observedPace } from './pace';
 import { minutesAt, type GuidedRoute } from './route';
 import type { Guidance } from './state';
 
-/**
- * The planned pace counts as evidence too, for a third of the course time left and within these
- * bounds, so that a slow first hill does not stretch a whole day.
- */
-const PLANNED_PACE_MINUTES = { least: 30, most: 120 };
-const FASTEST_PACE = 0.4;
-const SLOWEST_PACE = 3;
 /** This near a planned night's stop, the hiker is at it. */
 const AT_NIGHT_STOP_M = 400;
 const SET_OFF_M = 100;
 
-/** Time taken over course time, rests left out. */
-export function observedPace(route: GuidedRoute, { observed, progress }: Guidance): number {
-    const { least, most } = PLANNED_PACE_MINUTES;
-    const leftMinutes = route.minutes[route.minutes.length - 1] - minutesAt(route, progress.atM);
-    const plannedMinutes = Math.min(most, Math.max(least, leftMinutes / 3));
-    const takenMinutes = route.plan.paceFactor * plannedMinutes + observed.movingMs / MINUTE_MS;
-    const pace = takenMinutes / (plannedMinutes + Math.max(0, observed.courseMinutes));
-    return Math.min(SLOWEST_PACE, Math.max(FASTEST_PACE, pace));
+/** When the hiker will be `atM` along the route, going on now with no rest. */
+function arrivalAt(route: GuidedRoute, state: Guidance, atM: number, now: number): number {
+    const minutes = Math.max(0, minutesAt(route, atM) - minutesAt(route, state.progress.atM));
+    return now + Math.round(minutes * observedPace(route, state) * MINUTE_MS);
 }
 
-/** When the hiker will be `atM` along the route, going on now with no rest. */
-export function arrivalAt(route: GuidedRoute, state: Guidance, atM: number, now: number): number {
-    const minutes = Math.max(0, minutesAt(route, atM) - minutesAt(route, state.progress.atM));
+/** The hiker is walking a loop's last leg backwards, and so is still on the way up. */
+export const isLoopReversed = ({ wrongWay, turnedBackAt }: Guidance) =>
+    wrongWay && turnedBackAt !== null;
+
+/** When today's walk ends with no rest, in the direction in which the hiker is going round. */
+export function estimateDayEnd(route: GuidedRoute, state: Guidance, now: number): number {
+    if (!isLoopReversed(state)) return arrivalAt(route, state, todaysLeg(route, state).endM, now);
+    const { atM } = state.progress;
+    const previousStopM = route.legs.filter(({ endM }) => endM < atM).pop()?.endM ?? 0;
+    const minutes = minutesAt(route, atM) - minutesAt(route, previousStopM);
     return now + Math.round(minutes * observedPace(route, state) * MINUTE_MS);
 }
 
@@ -100,16 +97,19 @@ export function outlookOf(route: GuidedRoute, state: Guidance, now: number) {
         aheadM: Math.max(0, checkpointsM[i] - atM),
     }));
     const vertex = indexAtOrBefore(alongM, atM);
-    const ahead = [positionAlong(line, alongM, atM), ...line.slice(vertex + 1)];
+    const position = positionAlong(line, alongM, atM);
+    const ahead = [position, ...line.slice(vertex + 1)];
     const { endM } = todaysLeg(route, state);
     return {
         stops,
         next: nextIndex < stops.length ? stops[nextIndex] : null,
         /** The last vertex of the route that the hiker has passed. */
         vertex,
+        /** The hiker's point on the route, between `vertex` and the next. */
+        position,
         remainingM: lengthM - atM,
         remainingGainM: sumClimb(ahead.map((position) => position[2]))?.gainM ?? null,
-        dayEndsAt: arrivalAt(route, state, endM, now),
+        dayEndsAt: estimateDayEnd(route, state, now),
         endsToday: endM === lengthM,
         pace: observedPace(route, state),
     };

@@ -16,8 +16,10 @@ export const progressSchema = z.object({
 });
 type Progress = z.infer<typeof progressSchema>;
 
-/** So a hiker on a round trip is on the way down after walking back this many metres at most. */
-const LEAP_COST = 150;
+/** A hiker on a round trip is on the way down after walking back this far, plus `SWITCH_COST`. */
+const LEAP_COST = 135;
+/** Hysteresis: a distant guess replaces the current one only if it is cheaper by this much. */
+const SWITCH_COST = 20;
 const HALF_COST_LEAP_M = 100;
 /** Guesses are weighed once a stride, so that jitter during a rest adds up to nothing. */
 const STRIDE_M = 20;
@@ -28,6 +30,9 @@ const MOST_GUESSES = 6;
 const LATER_PASS_COST = 60;
 /** A loop's car park often lies on its last leg. */
 const NEAR_START_M = 400;
+
+/** Within this distance of the route's start or finish, a hike begins or ends there. */
+export const getEndpointRadiusM = ({ lengthM }: IndexedLine) => Math.min(NEAR_START_M, lengthM / 4);
 
 export function progressFrom(atM: number): Progress {
     return { atM, guesses: [{ atM, cost: 0 }], weighedAt: null };
@@ -45,10 +50,19 @@ function moveCost(advanceM: number, straightM: number): number {
 
 const distanceCost = (offM: number) => 0.05 * offM + 0.3 * Math.max(0, offM - NOISE_M);
 
-function passesToJoin({ line, lengthM }: IndexedLine, passes: Pass[], fix: Fix): Pass[] {
-    const nearM = Math.min(NEAR_START_M, lengthM / 4);
-    if (distanceM(line[0], lngLatOf(fix)) > nearM) return passes;
-    return passes.filter((pass) => pass.atM < lengthM - nearM);
+function passesToJoin(route: IndexedLine, passes: Pass[], fix: Fix): Pass[] {
+    const nearM = getEndpointRadiusM(route);
+    if (distanceM(route.line[0], lngLatOf(fix)) > nearM) return passes;
+    return passes.filter((pass) => pass.atM < route.lengthM - nearM);
+}
+
+/** `guesses` must be sorted by cost. */
+function selectPositionM(guesses: Progress['guesses'], currentM: number): number {
+    const maxCost = guesses[0].cost + SWITCH_COST;
+    for (const { atM, cost } of guesses) {
+        if (cost <= maxCost && Math.abs(atM - currentM) <= HALF_COST_LEAP_M) return atM;
+    }
+    return guesses[0].atM;
 }
 
 /** Moves the progress to the likeliest of the passes near a fix. With none, it stays. */
@@ -74,9 +88,10 @@ export function followProgress(
         })
         .sort((a, b) => a.cost - b.cost || a.atM - b.atM);
     const best = guesses[0];
-    if (weighedAt && straightM < STRIDE_M) return { ...progress, atM: best.atM };
+    const selectedM = weighedAt ? selectPositionM(guesses, progress.atM) : best.atM;
+    if (weighedAt && straightM < STRIDE_M) return { ...progress, atM: selectedM };
     return {
-        atM: best.atM,
+        atM: selectedM,
         guesses: guesses
             .slice(0, MOST_GUESSES)
             .map(({ atM, cost }) => ({ atM, cost: cost - best.cost })),

@@ -2,7 +2,8 @@ import { distanceM, lngLatOf } from '../geo/point';
 import { MINUTE_MS } from '../time/japanTime';
 import type { Emit, EventOf } from './events';
 import type { Fix } from './fix';
-import { arrivalAt, observedPace, todaysLeg } from './outlook';
+import { estimateDayEnd } from './outlook';
+import { observedPace } from './pace';
 import type { HikePlan } from './plan';
 import type { GuidedRoute } from './route';
 import type { Guidance } from './state';
@@ -21,7 +22,7 @@ export function offerOf(
     now: number
 ): EventOf<'side-trip'> {
     const extraMinutes = Math.round(trip.extraMinutes * observedPace(route, state));
-    const dayEndsAt = arrivalAt(route, state, todaysLeg(route, state).endM, now);
+    const dayEndsAt = estimateDayEnd(route, state, now);
     return {
         type: 'side-trip',
         name: trip.name,

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { deviationSchema, ON_ROUTE } from './deviation';
 import { fixSchema } from './fix';
 import { motionSchema, NO_MOTION } from './motion';
+import { INITIAL_OUTLIER_FILTER, outlierFilterSchema } from './outliers';
+import { NO_PACE_SAMPLES, paceSamplesSchema } from './pace';
 import { pauseSchema } from './pause';
 import { progressFrom, progressSchema } from './progress';
 
@@ -9,7 +11,10 @@ import { progressFrom, progressSchema } from './progress';
 export const guidanceSchema = z.object({
     /** The latest fix, however poor. */
     fix: fixSchema.nullable(),
+    outlierFilter: outlierFilterSchema,
     progress: progressSchema,
+    /** The progress at the first fix, or after the last gap in the fixes that could hide the top. */
+    trackedFromM: z.number(),
     /** The furthest that the hiker has come since they last turned. */
     turnM: z.number(),
     wrongWay: z.boolean(),
@@ -17,8 +22,7 @@ export const guidanceSchema = z.object({
     turnedBackAt: z.number().nullable(),
     deviation: deviationSchema,
     motion: motionSchema,
-    /** Over the parts of the route that were walked: the time moving, and their course time. */
-    observed: z.object({ movingMs: z.number(), courseMinutes: z.number() }),
+    paceSamples: paceSamplesSchema,
     /** By checkpoint id. */
     reached: z.record(z.string(), z.object({ at: z.number(), byHand: z.boolean() })),
     pause: pauseSchema.nullable(),
@@ -37,13 +41,15 @@ export type Guidance = z.infer<typeof guidanceSchema>;
 
 export const FRESH_GUIDANCE: Guidance = {
     fix: null,
+    outlierFilter: INITIAL_OUTLIER_FILTER,
     progress: progressFrom(0),
+    trackedFromM: 0,
     turnM: 0,
     wrongWay: false,
     turnedBackAt: null,
     deviation: ON_ROUTE,
     motion: NO_MOTION,
-    observed: { movingMs: 0, courseMinutes: 0 },
+    paceSamples: NO_PACE_SAMPLES,
     reached: {},
     pause: null,
     gaps: [],

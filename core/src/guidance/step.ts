@@ -2,9 +2,11 @@ import { lngLatOf } from '../geo/point';
 import { followAdvance } from './advance';
 import { watchDaylight } from './daylight';
 import { followDeviation, noteUnclearFix, ON_ROUTE } from './deviation';
+import { tickStart } from './endpoints';
 import type { Emit, GuidanceEvent } from './events';
 import { isUsable, type Fix } from './fix';
 import { followMotion } from './motion';
+import { filterOutlier } from './outliers';
 import { hasArrived, stayingSince } from './outlook';
 import { nearestOf, nearestPassBeyond, passesNear } from './passes';
 import { followPause, isHalted } from './pause';
@@ -65,13 +67,13 @@ function followRoute(
         excused: isExcused(route, state),
     };
     const deviation = followDeviation(state.deviation, reading, emit);
-    if (!isUsable(fix)) return { ...state, deviation };
-    if (nearest.distanceM > limitM)
-        return offerSideTrips(route, { ...state, deviation }, fix, emit);
+    if (state.outlierFilter.acceptedFix !== fix) return { ...state, deviation };
 
-    const progress = followProgress(route, state.progress, passes, fix);
-    const advanced = followAdvance(route, before, { ...state, deviation, progress }, fix, emit);
-    return offerSideTrips(route, advanced, fix, emit);
+    const isOnRoute = nearest.distanceM <= limitM;
+    const progress = followProgress(route, state.progress, isOnRoute ? passes : [], fix);
+    const located = { ...state, deviation, progress };
+    const advanced = isOnRoute ? followAdvance(route, before, located, fix, emit) : located;
+    return offerSideTrips(route, tickStart(route, before, advanced, fix), fix, emit);
 }
 
 /** Guidance's one step. A fix that is no newer than the last changes nothing. */
@@ -84,12 +86,13 @@ export function step({ route, deviationM }: Guide, before: Guidance, fix: Fix): 
         return { state: before, events };
     }
 
-    let { pause, motion } = before;
-    if (isUsable(fix)) {
+    let { outlierFilter, pause, motion } = before;
+    if (isUsable(fix)) outlierFilter = filterOutlier(outlierFilter, fix);
+    if (outlierFilter.acceptedFix === fix) {
         pause &&= followPause(pause, fix, emit);
         if (!isHalted(pause)) motion = followMotion(motion, fix, emit);
     }
-    const moved = { ...before, fix, pause, motion };
+    const moved = { ...before, fix, outlierFilter, pause, motion };
     const state = route
         ? followRoute(route, deviationM, before, moved, emit)
         : {

@@ -3,6 +3,7 @@ import type { Track, TrackPoint } from '../track/model';
 import { thinTrack } from '../track/thin';
 import { isUsable, trackPointOf, type Fix } from './fix';
 import { isVehicleSpeed, STEP_M } from './motion';
+import { removeOutliers } from './outliers';
 import type { Guidance } from './state';
 
 /** Fewer steps than this beside a leap are a stray fix, or a car in slow traffic. */
@@ -37,5 +38,5 @@ function onFoot(segment: TrackPoint[]): Track {
 export function walkedTrack(fixes: readonly Fix[], gaps: Guidance['gaps']): Track {
     // A day of poor fixes is still better than no track.
     const usable = fixes.some(isUsable) ? fixes.filter(isUsable) : fixes;
-    return thinTrack(splitAtGaps(usable, gaps), STEP_M).flatMap(onFoot);
+    return thinTrack(splitAtGaps(removeOutliers(usable), gaps), STEP_M).flatMap(onFoot);
 }

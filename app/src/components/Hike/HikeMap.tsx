@@ -17,11 +17,14 @@ export function HikeMap({ hike, inset }: { hike: HikeView } & Pick<TrailMapProps
     const headingDeg = useSensor(useServices().adapters.positions.watchHeading);
     const [following, setFollowing] = useState(true);
     const [headingUp, setHeadingUp] = useState(false);
-    const { course, vertex = 0 } = hike.route ?? {};
+    const { course, position, vertex = 0 } = hike.route ?? {};
     const { fix } = hike.guidance;
 
     const bounds = useMemo(() => (course ? boundsOf(course.line) : JAPAN), [course]);
-    const lines = useMemo(() => course && splitAt(course, vertex), [course, vertex]);
+    const lines = useMemo(
+        () => course && position && splitAt(course, vertex, position),
+        [course, vertex, position]
+    );
     const hiker = useMemo(
         () => fix && { at: lngLatOf(fix), accuracyM: fix.accuracyM, headingDeg },
         [fix, headingDeg]

@@ -1,3 +1,4 @@
+import { tickFinish } from '@yamashiori/core/guidance/endpoints';
 import { passagesOf } from '@yamashiori/core/guidance/reroute';
 import { UNKNOWN_FACTS } from '@yamashiori/core/record/facts';
 import type { RecordMountain } from '@yamashiori/core/record/model';
@@ -31,11 +32,14 @@ export async function recordOf(
         ...climbed,
         ...goals.map((mountain) => recordMountainOf(mountain, false)),
     ]);
-    const actualTimes = route ? passagesOf(route.plan, state.guidance) : [];
-    const { descentAt } = state.guidance;
     // Someone who taps Finish back at home was done when the walking ended.
+    const walkEndedAt = measured.endedAt ?? adapters.clock.now();
+    const actualTimes = route
+        ? passagesOf(route.plan, tickFinish(route, state.guidance, walkEndedAt))
+        : [];
+    const { descentAt } = state.guidance;
     const times = [
-        measured.endedAt ?? adapters.clock.now(),
+        walkEndedAt,
         descentAt,
         ...marked.map(({ summitAt }) => summitAt),
         ...actualTimes.map(({ at }) => at),
