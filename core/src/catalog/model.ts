@@ -58,6 +58,8 @@ export interface Place {
     lat: number;
     lon: number;
     eleM: number | null;
+    /** True for a trailhead on a road that the public can drive. Absent on all other places. */
+    onPublicRoad?: boolean;
 }
 
 export const TRAIL_KINDS = ['path', 'paved', 'forest_road', 'chain'] as const;

@@ -5,7 +5,12 @@ import type { Mountain, Place } from './model';
 function rowCodec<Row>(order: Record<keyof Row, true>) {
     const keys = Object.keys(order) as (keyof Row)[];
     return {
-        encode: (row: Row) => JSON.stringify(keys.map((key) => row[key])),
+        encode(row: Row): string {
+            const values = keys.map((key) => row[key]);
+            // Only the last key can be optional. It is omitted when undefined.
+            if (values[values.length - 1] === undefined) values.pop();
+            return JSON.stringify(values);
+        },
         decode(text: string): Row {
             const values: Row[keyof Row][] = JSON.parse(text);
             const row = {} as Row;
@@ -43,6 +48,7 @@ export const placeRow = rowCodec<Place>({
     lat: true,
     lon: true,
     eleM: true,
+    onPublicRoad: true,
 });
 
 type FromMountain = 'id' | 'mountainId' | 'title' | 'titleRomaji';
