@@ -19,8 +19,9 @@ async function readGpxHikes(chunks: Iterable<TextChunk>, pacing: Pacing): Promis
     const { name, tracks, routes } = await parseGpxChunks(chunks, pacing);
     const lines =
         tracks.length > 0 ? tracks : routes.map((route) => ({ ...route, track: [route.points] }));
-    if (lines.length === 0) throw new Refusal('logbook.errors.noTrack');
-    return { source: 'gpx', hikes: hikesOfTracks(lines, name), problems: [], dateQuestion: null };
+    const hikes = hikesOfTracks(lines, name);
+    if (hikes.length === 0) throw new Refusal('logbook.errors.noTrack');
+    return { source: 'gpx', hikes, problems: [], dateQuestion: null };
 }
 
 /** A logbook may give each top's position. Unlike a track's, most of its rows start a new day. */

@@ -181,7 +181,7 @@ export async function identifyMountains(
     const named =
         listed.some(isKnown) || listed.length === written.summited.length
             ? listed
-            : await identifyAll([writtenName(written.text)]);
+            : await identifyAll(entries.length === 1 ? entries : [writtenName(written.text)]);
     settleByNeighbours(named);
     return written.isTitle ? named.filter(isKnown) : named;
 }

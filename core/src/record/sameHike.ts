@@ -26,6 +26,19 @@ export function isSameMountain(a: RecordMountain, b: RecordMountain): boolean {
         : a.name === b.name || (a.writtenAs ?? a.name) === (b.writtenAs ?? b.name);
 }
 
+/** Lists each mountain once, as summited if any of its entries is. */
+export function deduplicateMountains(mountains: RecordMountain[]): RecordMountain[] {
+    const unique: RecordMountain[] = [];
+    for (const mountain of mountains) {
+        const first = unique.find(
+            (other) => other.mountainId === mountain.mountainId && other.name === mountain.name
+        );
+        if (first) first.summited ||= mountain.summited;
+        else unique.push({ ...mountain });
+    }
+    return unique;
+}
+
 export function lastDayOf({ date, endedAt }: Pick<HikeFacts, 'date' | 'endedAt'>): string {
     const ended = endedAt === null ? date : japanDate(endedAt);
     return ended > date ? ended : date;
@@ -33,6 +46,11 @@ export function lastDayOf({ date, endedAt }: Pick<HikeFacts, 'date' | 'endedAt'>
 
 function spanOf({ startedAt, endedAt }: HikeIdentity) {
     return startedAt === null || endedAt === null ? null : { startedAt, endedAt };
+}
+
+/** A track lists only catalog summits that it reached, but its title may name any mountain. */
+function isTitledAfter({ name: title }: HikeIdentity, { mountains }: HikeIdentity): boolean {
+    return mountains.some(({ name }) => name && title?.includes(name));
 }
 
 /**
@@ -46,6 +64,7 @@ export function isSameHike(a: HikeIdentity, b: HikeIdentity): boolean {
         return overlap || first.startedAt === second.startedAt;
     }
     if (a.date > lastDayOf(b) || b.date > lastDayOf(a)) return false;
+    if (isTitledAfter(a, b) || isTitledAfter(b, a)) return true;
     if (a.mountains.length > 0 && b.mountains.length > 0) {
         return a.mountains.some((one) => b.mountains.some((other) => isSameMountain(one, other)));
     }
@@ -103,9 +122,12 @@ export function canMerge(kept: Account, added: Account): boolean {
  */
 export function mergeHikes(kept: Account, added: Account): Account & { takesTrack: boolean } {
     const [keptAuthority, addedAuthority] = [authorityOf(kept), authorityOf(added)];
+    // The photos of a later day must not replace those of the first day, or move the hike's date.
+    const hasMorePhotos =
+        added.points > kept.points && (kept.points === 0 || added.facts.date === kept.facts.date);
     const takesTrack =
         keptAuthority < 2
-            ? addedAuthority === 2 || added.points > kept.points
+            ? addedAuthority === 2 || hasMorePhotos
             : addedAuthority === 2 &&
               !kept.facts.trimmed &&
               covers(added, kept) &&

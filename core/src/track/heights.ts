@@ -4,6 +4,8 @@ const SAMPLE_M = 10;
 const MOST_SAMPLES_PER_STEP = 40;
 /** Samples on each side of the one that is smoothed. */
 const REACH = 10;
+/** The most that smoothing lowers a real summit. A greater difference is a height spike. */
+const MAX_SUMMIT_CORRECTION_M = 25;
 
 /**
  * Heights at even steps of distance, so that the result depends on the ground and not on how often
@@ -34,9 +36,22 @@ function resample(segment: readonly TrackPoint[], alongM: Float64Array): number[
     return samples;
 }
 
+/** Raises the highest of `smoothedM` back to the highest recorded height, in place. */
+function restoreSummitHeight(smoothedM: number[], segment: readonly TrackPoint[]): void {
+    let summitIndex = 0;
+    for (let i = 1; i < smoothedM.length; i++) {
+        if (smoothedM[i] > smoothedM[summitIndex]) summitIndex = i;
+    }
+    let highestM = -Infinity;
+    for (const { ele } of segment) if (ele !== null && ele > highestM) highestM = ele;
+    if (highestM - smoothedM[summitIndex] <= MAX_SUMMIT_CORRECTION_M) {
+        smoothedM[summitIndex] = highestM;
+    }
+}
+
 /**
  * A segment's heights averaged over 200 m of ground. The window narrows towards both ends, which
- * therefore keep their own heights.
+ * therefore keep their own heights, as the summit does.
  */
 export function smoothedHeights(segment: readonly TrackPoint[], alongM: Float64Array): number[] {
     const samples = resample(segment, alongM);
@@ -46,5 +61,6 @@ export function smoothedHeights(segment: readonly TrackPoint[], alongM: Float64A
         const reach = Math.min(REACH, i, samples.length - 1 - i);
         samples[i] = (sums[i + reach + 1] - sums[i - reach]) / (2 * reach + 1);
     }
+    if (samples.length > 0) restoreSummitHeight(samples, segment);
     return samples;
 }

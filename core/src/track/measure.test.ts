@@ -24,6 +24,11 @@ describe('ascent', () => {
         expect(often.gainM).toBeGreaterThan(700);
     });
 
+    test('includes the full rise to a summit', () => {
+        const track = [recording([CLIMB, { ...CLIMB, riseMps: -0.1 }])];
+        expect(measureTrack(track)).toMatchObject({ gainM: 360, lossM: 360 });
+    });
+
     test('is unknown, not zero, without heights', () => {
         expect(measureTrack([[point(36), point(36.001)]])).toMatchObject({
             distanceM: 111,
@@ -46,6 +51,12 @@ describe('ascent', () => {
 });
 
 describe('what was not walked', () => {
+    test('a single fix that jumps 1 km adds no distance', () => {
+        const points = recording([CLIMB]);
+        points[100].lat += 0.01;
+        expect(measureTrack([points]).distanceM).toBe(1800);
+    });
+
     test('the gap between two segments adds nothing', () => {
         const track = [
             [point(36, 1000), point(36.001, 1050)],

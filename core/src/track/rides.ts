@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../time/japanTime';
 import { distancesAlong, pointCount, stepM } from './lines';
 import type { Track, TrackPoint } from './model';
+import { removeSpikes } from './strayFixes';
 
 /** No one on foot keeps up 1,600 m an hour uphill, or 3,200 m an hour downhill. */
 const RIDE_RISE_MPS = 0.45;
@@ -82,11 +83,13 @@ function without(track: Track, spansIn: (segment: TrackPoint[]) => Span[]): Trac
 }
 
 /**
- * The track with a gap wherever it rode a ropeway or moved on overnight. One that would be a ride
- * from end to end is a drawn route with made-up times, and stays whole.
+ * The track without spikes, and with a gap wherever it rode a ropeway or moved on overnight. One
+ * that would be a ride from end to end is a drawn route with made-up times, and stays whole.
  */
 export function walkedParts(track: Track): Track {
-    const days = without(track, transfersIn).filter((segment) => segment.length > 0);
+    const days = without(track.map(removeSpikes), transfersIn).filter(
+        (segment) => segment.length > 0
+    );
     const walked = without(days, ridesIn);
     return pointCount(walked) > walked.length ? walked : days;
 }

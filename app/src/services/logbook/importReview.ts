@@ -1,7 +1,7 @@
 import type { Mountain } from '@yamashiori/core/catalog/model';
 import { planImport, type ImportAction, type ImportStep } from '@yamashiori/core/record/importPlan';
 import type { NamedMountain } from '@yamashiori/core/record/namesakes';
-import type { Account } from '@yamashiori/core/record/sameHike';
+import { deduplicateMountains, type Account } from '@yamashiori/core/record/sameHike';
 import { recordMountainOf, unlistedMountain } from '@yamashiori/core/record/summits';
 import type { ReadFile, ReadHike } from './readFiles';
 
@@ -93,7 +93,11 @@ export function reviewImport(reading: ImportReading, answers: ImportAnswers) {
         const date = hike.facts.date ?? answers.dates[hike.id] ?? null;
         return {
             ...hike,
-            facts: { ...hike.facts, date, mountains: [...hike.facts.mountains, ...named] },
+            facts: {
+                ...hike.facts,
+                date,
+                mountains: [...hike.facts.mountains, ...deduplicateMountains(named)],
+            },
             questions: [...asked],
             isFuture: hike.row !== null && date !== null && date > today,
         };

@@ -104,10 +104,25 @@ describe('a cell as a hiker writes it', () => {
         ['白峰三山（北岳・間ノ岳・農鳥岳）', [32, 32, 30]],
         ['八ヶ岳（硫黄岳）', [28]],
         ['硫黄岳（八ヶ岳）', [28]],
+        ['北岳－間ノ岳', [32, 32]],
+        ['北岳→間ノ岳→北岳', [32, 32]],
+        ['高尾山～陣馬山縦走', [6, 9]],
+        ['大菩薩嶺 雲取山', [21, 20]],
+        ['富士山 吉田ルート', [38]],
+        ['北アルプス 燕岳', [28]],
         ['涸沢（穂高岳）', [null]],
     ])('%s gives tops of %j hundred metres', async (cell, heights) => {
         expect(heightsOf([await factsOf(cell)])).toEqual([heights]);
     });
+
+    test.each(['槍ヶ岳 ※悪天のため撤退', '槍ヶ岳　途中撤退', '槍ヶ岳、撤退', '槍ヶ岳 中止'])(
+        '%s does not count as a summit',
+        async (cell) => {
+            expect((await factsOf(cell)).mountains).toMatchObject([
+                { name: '槍ヶ岳', summited: false },
+            ]);
+        }
+    );
 
     test('may say which top was not reached, and its words are kept', async () => {
         expect(await factsOf('槍ヶ岳、奥穂高岳（雨で撤退）')).toMatchObject({

@@ -1,4 +1,4 @@
-import type { Pacing } from '@yamashiori/core/formats/pacing';
+import { pacer, type Pacing } from '@yamashiori/core/formats/pacing';
 import { highlightsOf, type Outing } from '@yamashiori/core/photos/outings';
 import type { HikeRecord } from '@yamashiori/core/record/model';
 import { Refusal } from '@yamashiori/core/refusal';
@@ -86,7 +86,9 @@ export function createPhotoScanService(base: Base & LogbookServices, copies: Pho
             const photos = await listLibrary(photoLibrary);
             const { outings, anyPosition } = await search(photos, pacing);
             const candidates: Candidate[] = [];
+            const pace = pacer(pacing);
             for (const outing of outings) {
+                await pace(1);
                 const same = await records.findSame(outing.facts);
                 if (same && (await isImported(outing, same))) continue;
                 candidates.push({ ...outing, id: outing.photos[0].id, same });
@@ -99,8 +101,10 @@ export function createPhotoScanService(base: Base & LogbookServices, copies: Pho
         async import(chosen: readonly Outing[]) {
             const ignoreLimit = !(await used.read());
             const counts = { finished: 0, draft: 0, merged: 0 };
+            const pace = pacer({});
             try {
                 for (const outing of chosen) {
+                    await pace(0);
                     const { facts, track } = outing;
                     const same = await records.findSame(facts);
                     const id = same?.id ?? ids.uuid();

@@ -4,15 +4,25 @@ import { parseInstant } from '../instant';
 
 const ORDERS: DateOrder[] = ['YMD', 'DMY', 'MDY'];
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const ERAS = { 令和: 2018, r: 2018, 平成: 1988, h: 1988, 昭和: 1925, s: 1925 };
+const ERAS = { 令: 2018, r: 2018, 平: 1988, h: 1988, 昭: 1925, s: 1925 };
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
 
-const WEEKDAY = /\([^)]{1,9}\)|[月火水木金土日]曜日?|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?/g;
+const WEEKDAY =
+    /[月火水木金土日]曜日?| [月火水木金土日](?= |$)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?/g;
+const ANNOTATION = /\([^)]{1,9}\)|\[[^\]]{1,9}\]|日帰り|(?<= )\d泊(\d日)?|^['’]/g;
 const CLOCK =
-    /(?:^|[ t])(午前|午後)? ?(\d\d?)[:時](\d\d?)分?(?::?(\d\d?(?:\.\d+)?)秒?)? ?([ap]m)? ?(z|utc|jst|[+-]\d\d:?\d\d)?$/;
-/** The last day of 2024/8/3〜5, which a record has no place for. */
-const UNTIL = /\s?([~〜–]|\s-\s).*$|(?<=\d{4}\/\d\d?\/\d\d?)-[\d/]+$/;
-const THREE_PARTS = /^(\d{1,4})[-/.年 ]+(\d\d?)[-/.月 ]+(\d{1,4})[日.]?$/;
+    /(?:^|[ t])(午前|午後)? ?(\d\d?)[:時](\d\d?)分?(?::?(\d\d?(?:\.\d+)?)秒?)? ?([ap]m|午前|午後)? ?(z|utc|jst|[+-]\d\d:?\d\d)?$/;
+/** Each matches the end of a range, of which only the start is read. */
+const RANGE_ENDS = [
+    // 2024/8/3〜5
+    /([~〜–]|から|\s-\s).*$/,
+    // 2024/8/3-8/5, 2024年8月3・4日
+    /(?<=\d[/.年]\d\d?[/.月]\d{1,4}日?) *(-.*|([,、・] ?\d\d?日? *)+)$/,
+    // 6:30-15:00, which is not a time with a UTC offset
+    /(?<=(^| )\d\d?:\d\d)-\d\d?:\d\d$/,
+];
+/** The lookahead rejects 8/13-15, a range without a year. */
+const THREE_PARTS = /^(?!\d+[/.月]\d+-)(\d{1,4})[-/.年 ]+(\d\d?)[-/.月 ]+(\d{1,4})[日.]?$/;
 
 type Readings = Partial<Record<DateOrder, string | null>>;
 
@@ -33,8 +43,7 @@ function withMonthName(text: string): string | null {
 /** The day that a text names, under each order of year, month and day. */
 function readingsOf(day: string): Readings {
     const text = day
-        .replace(UNTIL, '')
-        .replace(/^(令和|平成|昭和|[rhs])\.? ?(\d\d?|元)/, (_, era: keyof typeof ERAS, year) =>
+        .replace(/^([令平昭rhs])[和成]?\.? ?(\d\d?|元)/, (_, era: keyof typeof ERAS, year) =>
             String(ERAS[era] + (Number(year) || 1))
         )
         .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
@@ -48,9 +57,20 @@ function readingsOf(day: string): Readings {
     return { YMD: dateOf(a, b, c), DMY: dateOf(c, b, a), MDY: dateOf(c, a, b) };
 }
 
+function normalizeDateTime(cell: string): string {
+    let text = cell
+        .slice(0, 80)
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/[‐−ー]/g, '-');
+    text = text.replace(ANNOTATION, ' ').replace(WEEKDAY, ' ').trim();
+    for (const rangeEnd of RANGE_ENDS) text = text.replace(rangeEnd, '');
+    return text.trim();
+}
+
 /** A cell's day, and its clock time in the form that `parseInstant` takes. Either may be empty. */
 export function splitDateTime(cell: string): { day: string; clock: string } {
-    const text = cell.slice(0, 80).normalize('NFKC').toLowerCase().replace(WEEKDAY, ' ').trim();
+    const text = normalizeDateTime(cell);
     const clock = CLOCK.exec(text);
     if (!clock) return { day: text, clock: '' };
     const [, before, hour, minute, second = '0', after, zone = ''] = clock;

@@ -9,6 +9,7 @@ interface Quantity {
     /** What a hike can measure. `least` only helps to tell 1.234 from 1,234. */
     least: number;
     most: number;
+    ignoresSign?: boolean;
 }
 
 const spelled = (size: number, names: string) =>
@@ -29,13 +30,21 @@ export const DISTANCE: Quantity = {
 };
 export const HEIGHT: Quantity = { units: LENGTHS, usualUnit: () => 'm', least: 10, most: 9000 };
 export const CLIMB: Quantity = { ...HEIGHT, most: 100_000 };
+/** Also written as a negative number. */
+export const DESCENT: Quantity = { ...CLIMB, ignoresSign: true };
 export const DURATION: Quantity = {
     units: {
+        ...spelled(1440, 'days'),
         ...spelled(60, 'h hr hrs hour hours 時間'),
         ...spelled(1, 'm min mins minutes 分'),
         ...spelled(1 / 60, 's sec seconds 秒'),
     },
-    usualUnit: (median) => (median <= 24 ? 'h' : median <= 2000 ? 'min' : 's'),
+    usualUnit(median) {
+        // A spreadsheet stores 5:30 as 0.229, a fraction of a day.
+        if (median > 0 && median < 0.5) return 'days';
+        if (median <= 24) return 'h';
+        return median <= 2000 ? 'min' : 's';
+    },
     least: 10,
     most: 60_000,
 };
@@ -43,9 +52,13 @@ export const DURATION: Quantity = {
 /** Past this, 1,234 km is surely 1.234 km. */
 const LONGEST_DOUBTED_M = 1_000_000;
 const NOTHING = /^([-‐–—―ー?]*|#.*[!?]|#?n\/?a|nan|null|none|unknown|不明|なし|未計測)$/i;
-const AMOUNT = /^(?:about|[約~+↑↓])?([\d.,]+(?:e[+-]?\d+)?)(\D*)$/;
+/** Words around a figure that do not change its value. */
+const QUALIFIERS =
+    /^(about|およそ|往復|標高|[約~+↑↓])+|(程度|前後|[くぐ]らい|[弱強?]|\((往復|休憩[^)]*)\))$/g;
+const AMOUNT = /^([\d.,]+(?:e[+-]?\d+)?)(\D*)$/;
 const COLONS = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?$/;
-const HOURS_AND_MINUTES = /^(\d+)(?:時間|h|hrs?|hours?)(?:(\d+)(?:分|m|mins?|minutes)?|(半))$/;
+const HOURS_AND_MINUTES =
+    /^(\d+)(?:時間?|h|hrs?|hours?)(?:(\d\d?)(?:(?:分|m|mins?|minutes)(?:\d\d?[秒s])?)?|(半))$/;
 const WITH_POINT = /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/;
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?(e[+-]?\d+)?$/;
 
@@ -56,11 +69,13 @@ const compact = (cell: string) =>
     cell
         .normalize('NFKC')
         .toLowerCase()
-        .replace(/[\s'’]/g, '');
+        .replace(/[\s'’]/g, '')
+        .replace(QUALIFIERS, '');
 
 /** A cell's amount with each decimal mark: NaN where that mark makes no number of it. */
-function amountOf(cell: string) {
-    const [, digits = 'none', unit = ''] = AMOUNT.exec(compact(cell)) ?? [];
+function amountOf(cell: string, { ignoresSign }: Quantity) {
+    const text = ignoresSign ? compact(cell).replace(/^[-−▲]/, '') : compact(cell);
+    const [, digits = 'none', unit = ''] = AMOUNT.exec(text) ?? [];
     return {
         unit,
         point: WITH_POINT.test(digits) ? +digits.replace(/,/g, '') : NaN,
@@ -81,7 +96,7 @@ function clockMinutes(cell: string): number | null {
  */
 export function quantityReader(table: Table, column: Column | undefined, quantity: Quantity) {
     if (!column) return () => null;
-    const amounts = table.rows.map((row) => amountOf(cellOf(row, column)));
+    const amounts = table.rows.map((row) => amountOf(cellOf(row, column), quantity));
     const usesComma = amounts.some(({ point, comma }) => isNaN(point) && !isNaN(comma));
     const usesPoint =
         amounts.some(({ point, comma }) => isNaN(comma) && !isNaN(point)) ||
@@ -102,7 +117,7 @@ export function quantityReader(table: Table, column: Column | undefined, quantit
         const minutes = quantity === DURATION ? clockMinutes(compact(cell)) : null;
         if (minutes !== null && minutes <= quantity.most) return Math.round(minutes);
 
-        const amount = amountOf(cell);
+        const amount = amountOf(cell, quantity);
         const size = quantity.units[amount.unit || columnUnit] ?? NaN;
         const [point, comma] = [amount.point * size, amount.comma * size];
         const possible = [...new Set([point, comma])].filter((value) => value <= quantity.most);

@@ -5,7 +5,16 @@ import type { DateOrder, FoundHike, HikeFile } from '../found';
 import { pacer, type Pacing } from '../pacing';
 import { dateReader, splitDateTime, type DateReader } from './dates';
 import type { Column } from './headings';
-import { CLIMB, DISTANCE, DURATION, HEIGHT, isNothing, quantityReader } from './quantities';
+import { createDateTimeGetter, fillRepeatedCells } from './logbookCells';
+import {
+    CLIMB,
+    DESCENT,
+    DISTANCE,
+    DURATION,
+    HEIGHT,
+    isNothing,
+    quantityReader,
+} from './quantities';
 import { badCell, cellOf, refuseIfShifted, type Row, type Table } from './table';
 
 /** A hike every day for over fifty years. */
@@ -14,54 +23,57 @@ const SUM_OR_COMMENT = /^((grand |sub)?totals?|sum|average|[合小総累]?計|�
 const TICK = /^([○◯〇◎●✓✔✅☑]|([1y]|yes|true|済み?|登頂)$)/i;
 const IN_DAYS = /[泊日]|day/i;
 const SEVERAL_HEIGHTS = /\d{3}\D+\d\D?\d\d/;
-
-function dateCell(row: Row, { columns }: Table, column: Column): string {
-    const cell = cellOf(row, column);
-    const parts = column === columns.day ? [columns.year, columns.month] : [columns.year];
-    if (!columns.year || cell === '' || /\d{4}|\d+\D+\d+\D+\d/.test(cell)) return cell;
-    return [...parts.map((part) => cellOf(row, part)), cell].join('/');
-}
+const NUMBERED_MOUNTAIN_HEADING = /^(山名|mountain) ?[2-9]$/i;
 
 function rowReader(table: Table, dateColumn: Column, dates: DateReader) {
     const { columns, headings } = table;
     const distance = quantityReader(table, columns.distance, DISTANCE);
     const gain = quantityReader(table, columns.gain, CLIMB);
-    const loss = quantityReader(table, columns.loss, CLIMB);
+    const loss = quantityReader(table, columns.loss, DESCENT);
     const height = quantityReader(table, columns.height, HEIGHT);
     const highest = quantityReader(table, columns.highest, HEIGHT);
     const movingColumn = columns.moving ?? columns.time;
     const moving = quantityReader(table, movingColumn, DURATION);
     // Where the tops reached are ticked, an empty cell is one that was not.
     const ticksSummits = table.rows.some((row) => TICK.test(cellOf(row, columns.summited)));
-    const understood = new Set(Object.values(columns).map(({ index }) => index));
-    const others = headings
-        .map((heading, index) => ({ heading, index }))
-        .filter(
-            ({ heading, index }) => !understood.has(index) && !/^(no\.?|#|番号|)$/i.test(heading)
-        );
+    const allColumns = headings.map((heading, index) => ({ heading, index }));
+    const extraMountainColumns = allColumns.filter(({ heading }) =>
+        NUMBERED_MOUNTAIN_HEADING.test(heading.normalize('NFKC'))
+    );
+    // A record has no field for its last day, so `endDate` also goes into the note.
+    const { endDate, ...storedColumns } = columns;
+    const understood = new Set(
+        [...Object.values(storedColumns), ...extraMountainColumns].map(({ index }) => index)
+    );
+    const others = allColumns.filter(
+        ({ heading, index }) => !understood.has(index) && !/^(no\.?|#|番号|)$/i.test(heading)
+    );
 
-    return (row: Row): FoundHike => {
+    return (row: Row, dateTime: { day: string; clock: string }): FoundHike => {
         refuseIfShifted(row, table);
-        const text = (column?: Column) => cellOf(row, column).normalize();
-        const when = dates.read(splitDateTime(dateCell(row, table, dateColumn)));
+        const text = (column?: Pick<Column, 'index'>) => cellOf(row, column).normalize();
+        const when = dates.read(dateTime);
         if (!when) throw badCell(text(dateColumn) ? 'csvDate' : 'csvNoDate', row, dateColumn);
 
         // What a record has no field for, such as the weather or the company, goes in its note.
-        const isInDays = movingColumn && IN_DAYS.test(text(movingColumn));
+        const isInDays = movingColumn && IN_DAYS.test(text(movingColumn) + movingColumn.unit);
         const remarks = isInDays ? [...others, movingColumn] : [...others];
-        const instant = (column?: Column) => {
+        const instant = (column?: Column, defaultDay = '') => {
             const { day, clock } = splitDateTime(text(column));
-            const at = dates.read({ day: day || when.date, clock })?.at ?? null;
+            const at = dates.read({ day: day || defaultDay || when.date, clock })?.at ?? null;
             if (column && at === null) remarks.push(column);
             return at;
         };
         const isMidnight = when.at === japanInstant(when.date);
         const startedAt = instant(columns.start ?? columns.clock) ?? (isMidnight ? null : when.at);
-        const endedAt = instant(columns.end);
+        const endedAt = instant(columns.end, splitDateTime(text(endDate)).day);
         const noted = remarks
             .filter((column) => !isNothing(cellOf(row, column)))
             .map((column) => `${column.heading}: ${cellOf(row, column)}`);
-        const mountains = text(columns.mountain ?? columns.title);
+        const mountains = [columns.mountain ?? columns.title, ...extraMountainColumns]
+            .map(text)
+            .filter((name) => !isNothing(name))
+            .join('、');
 
         return {
             row: row.number,
@@ -78,18 +90,19 @@ function rowReader(table: Table, dateColumn: Column, dates: DateReader) {
                 highestM: highest(row),
                 movingMin: isInDays ? null : moving(row),
             },
-            written: isNothing(mountains)
-                ? null
-                : {
-                      text: mountains,
-                      isTitle: !columns.mountain,
-                      summited: text(columns.summited)
-                          .split(/[、,]/)
-                          .map((mark) => (mark ? !saysTurnedBack(mark) : !ticksSummits)),
-                      ids: text(columns.mountainIds).split(' '),
-                      heightM: SEVERAL_HEIGHTS.test(text(columns.height)) ? null : height(row),
-                      region: text(columns.region),
-                  },
+            written:
+                mountains === ''
+                    ? null
+                    : {
+                          text: mountains,
+                          isTitle: !columns.mountain,
+                          summited: text(columns.summited)
+                              .split(/[、,]/)
+                              .map((mark) => (mark ? !saysTurnedBack(mark) : !ticksSummits)),
+                          ids: text(columns.mountainIds).split(' '),
+                          heightM: SEVERAL_HEIGHTS.test(text(columns.height)) ? null : height(row),
+                          region: text(columns.region),
+                      },
         };
     };
 }
@@ -106,22 +119,26 @@ export async function readLogbook(
     if (table.rows.length > MOST_HIKES) {
         throw new Refusal('logbook.errors.csvTooLong', { limit: MOST_HIKES });
     }
-    const days = table.rows.map((row) => ({
-        row: row.number,
-        ...splitDateTime(dateCell(row, table, dateColumn)),
-    }));
+    const pace = pacer(pacing);
+    fillRepeatedCells(table);
+    const getDateTime = createDateTimeGetter(table, dateColumn);
+    const days = [];
+    for (const row of table.rows) {
+        await pace(0);
+        days.push({ row: row.number, ...getDateTime(row) });
+    }
     const dates = dateReader(days, dateOrder);
     const file: HikeFile = { source: 'csv', hikes: [], problems: [], dateQuestion: dates.question };
     if (dates.question) return file;
 
+    await pace(0);
     const readRow = rowReader(table, dateColumn, dates);
-    const pace = pacer(pacing);
     for (const [index, row] of table.rows.entries()) {
         await pace(index / table.rows.length);
         const isAside = row.cells.some((cell) => SUM_OR_COMMENT.test(cell.trim()));
         if (isAside && !dates.read(days[index])) continue;
         try {
-            file.hikes.push(readRow(row));
+            file.hikes.push(readRow(row, days[index]));
         } catch (problem) {
             if (!(problem instanceof Refusal)) throw problem;
             file.problems.push(problem);

@@ -1,7 +1,7 @@
 import { forgetFalseHeights } from '../../track/falseHeights';
 import type { Track, TrackPoint } from '../../track/model';
 import type { DateOrder, HikeFile } from '../found';
-import { hikesOfTracks, LONGEST_REST_MS } from '../hikesOfTracks';
+import { hikesOfTracks } from '../hikesOfTracks';
 import { parseInstant } from '../instant';
 import { pacer, type Pacing } from '../pacing';
 import { isOnGlobe, readDecimal } from '../plain';
@@ -61,8 +61,7 @@ function trackOfRows(rows: PointRow[], segmentColumn: Column | undefined): Track
     let segmentName = '';
     rows.forEach(({ row, point }, index) => {
         const name = cellOf(row, segmentColumn) || segmentName;
-        const restMs = (point.t ?? NaN) - (rows[index - 1]?.point.t ?? NaN);
-        if (index === 0 || name !== segmentName || restMs > LONGEST_REST_MS) track.push([]);
+        if (index === 0 || name !== segmentName) track.push([]);
         track[track.length - 1].push(point);
         segmentName = name;
     });
@@ -109,7 +108,8 @@ export async function readPoints(
     const file: HikeFile = { source: 'csv', hikes: [], problems: [], dateQuestion: dates.question };
     if (dates.question) return file;
     let onlyDay: string | undefined;
-    for (const typed of typedTimes) {
+    for (const [index, typed] of typedTimes.entries()) {
+        if (index % ROWS_AT_ONCE === 0) await pace(1);
         const when = dates.read(typed);
         if (!when) throw badCell('csvTime', typed.row, time.column);
         typed.point.t = when.at;
