@@ -71,7 +71,9 @@ export const hike = bilingual(
             walked: 'The way I came',
             walkedDetail: 'Ground that you have already seen',
             quickest: 'The quickest way down',
-            quickestDetail: 'By mapped trails to the nearest trailhead, which may not be yours',
+            quickestDetail:
+                'By mapped trails to the nearest trailhead in use, which may not be yours',
+            diverted: 'The way you came is one-way, so the route avoids it where it can.',
         },
         night: {
             detail: 'GPS and alerts stay off until you resume. It remains one record.',
@@ -104,6 +106,8 @@ export const hike = bilingual(
             noTrail: 'No mapped trail is near you. Go back the way you came.',
             noWay: 'This trail does not lead to the next checkpoint. Go back the way you came.',
             noWayDown: 'No mapped trail leads down from here. Go back the way you came.',
+            alreadyDown: 'You are already at a trailhead.',
+            oneWay: 'Part of this route is one-way, so it cannot be reversed. Turn round, or use Go back.',
             notWalked: 'No track has been recorded yet.',
             microphone: 'Voice memos need the microphone. Allow it in the phone’s settings.',
             noModel:
@@ -131,7 +135,7 @@ export const hike = bilingual(
         },
         figures: {
             elapsed: '経過',
-            moving: '行動',
+            moving: '歩行',
             walked: '距離',
             left: '残り距離',
             ascentLeft: '残りのぼり',
@@ -181,6 +185,7 @@ export const hike = bilingual(
             walkedDetail: '歩いてきた軌跡をたどります',
             quickest: '最短で下山する',
             quickestDetail: '最も早く着く登山口へ。出発地とは限りません',
+            diverted: '来た道は一方通行のため、できるだけ避けたルートにしました。',
         },
         night: {
             detail: '再開するまでGPSと警告を止めます。記録は1つにまとまります。',
@@ -213,6 +218,8 @@ export const hike = bilingual(
             noTrail: '近くに登山道のデータがありません。来た道を戻ってください。',
             noWay: 'この道は次の地点につながっていません。来た道を戻ってください。',
             noWayDown: 'ここから下山する道が見つかりません。来た道を戻ってください。',
+            alreadyDown: 'すでに登山口に着いています。',
+            oneWay: '一方通行の区間があるため、逆回りにはできません。向きを変えるか、「引き返す」を使ってください。',
             notWalked: '軌跡がまだ記録されていません。',
             microphone: 'ボイスメモにはマイクが必要です。端末の設定で許可してください。',
             noModel:

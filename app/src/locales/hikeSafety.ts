@@ -71,7 +71,7 @@ export const hikeSafety = bilingual(
         start: {
             title: '出発前の確認',
             go: '登山を開始',
-            noPlan: '計画なしで登る',
+            noPlan: '計画なしで歩く',
             noPlanDetail:
                 '軌跡と登頂を記録します。ルートがないため、ルート外れの警告はありません。',
             maps: 'オフライン地図',

@@ -5,7 +5,7 @@ export const trails = bilingual(
         descent: {
             title: 'Change Descent',
             from: 'Ways down from {{top}}',
-            present: 'Present',
+            present: 'Current',
             via: 'via {{via}}',
             whole: 'In all {{time}} · {{distance}}',
             use: 'Descend to {{end}}',
@@ -80,7 +80,7 @@ export const trails = bilingual(
             whole: '全体 {{time}}・{{distance}}',
             use: '{{end}}へ下山する',
             keep: 'この下山先のまま',
-            estimate: '変更後の下山時間は推定値になり、グレードは未評価になります。',
+            estimate: '変更後の下山時間は推定値になり、難易度は未評価になります。',
             none: 'ほかの下山ルートはありません',
             noneAdvice: 'この山頂からほかの登山口へ通じる、通行できる道が見つかりません。',
         },

@@ -57,3 +57,9 @@ test.each([
 ])('tells a %s by its line', (shape, names) => {
     expect(walk(names).shape).toBe(shape);
 });
+
+test('a trailhead named only after its vicinity is no checkpoint on the way', () => {
+    const roadEnd = { ...place('spring', 'trailhead'), name: '穂高平付近' };
+    const course = walk(['gate', 'top'], { landmarks: landmarksOf([roadEnd], []) });
+    expect(course.checkpoints).toHaveLength(2);
+});

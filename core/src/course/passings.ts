@@ -36,6 +36,9 @@ const BY_WORTH: readonly CheckpointKind[] = [
 ];
 const USEFUL_UNNAMED: readonly CheckpointKind[] = ['hut', 'pass', 'trailhead', 'junction', 'water'];
 
+/** The catalog names a computed trailhead after anything within a kilometre, with 付近. */
+const hasVicinityName = ({ placeId, name }: Landmark) => !!placeId && !!name?.endsWith('付近');
+
 function visitsTo(landmark: Landmark, line: readonly Position[], alongM: Float64Array): Passing[] {
     const point = lngLatOf(landmark);
     const leftM = landmark.radiusM + LEAVING_M;
@@ -94,6 +97,7 @@ export function spaceOut(start: Passing, end: Passing, passings: readonly Passin
     for (const passing of [...passings].sort(byWorth)) {
         const { essential, name, kind } = passing.landmark;
         if (chosen.some((other) => repeats(passing, other))) continue;
+        if (!essential && hasVicinityName(passing.landmark)) continue;
         if (essential) {
             const atM = [0, -1, 1, -2, 2]
                 .map((steps) => passing.atM + steps * (LEAST_GAP_M + 1))

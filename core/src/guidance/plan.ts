@@ -20,10 +20,10 @@ export const hikePlanSchema = z.object({
     /** Its checkpoints hold the hiker's own minutes. */
     course: courseSchema,
     paceFactor: z.number(),
-    /** By checkpoint id. `nextDayStart` marks a night's stop. */
+    /** By checkpoint id. `at` is null on a reversed route. `nextDayStart` marks a night's stop. */
     schedule: z.record(
         z.string(),
-        z.object({ at: z.number(), nextDayStart: z.string().nullable() })
+        z.object({ at: z.number().nullable(), nextDayStart: z.string().nullable() })
     ),
     /** When each day's walk was to end, breaks included. */
     dayEndsAt: z.array(z.number()),

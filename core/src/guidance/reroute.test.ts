@@ -1,7 +1,14 @@
 import { cumulativeM } from '../geo/line';
 import { trackOf } from '../track/lines';
 import { outlookOf } from './outlook';
-import { extendedBy, onNewRoute, passagesOf, wayBack, withCourse } from './reroute';
+import {
+    extendedBy,
+    onNewRoute,
+    passagesOf,
+    reverseFromProgress,
+    wayBack,
+    withCourse,
+} from './reroute';
 import { guidedRoute } from './route';
 import { along, courseThrough, hikerOn, landmark, spot } from './testing/walks';
 
@@ -79,10 +86,38 @@ test('a side trip brings forward the turn-back time of a checkpoint before it, a
         at: 0,
     }));
     const { route, state } = hikerOn(course, { turnBacks });
-    expect(extendedBy(route, state, trip).turnBacks.map(({ at }) => at)).toEqual([
-        -trip.extraMinutes * 60_000,
-        0,
+    const plan = withCourse(route.plan, state, extendedBy(route, state, trip).course);
+    expect(plan.turnBacks.map(({ at }) => at)).toEqual([-trip.extraMinutes * 60_000, 0]);
+});
+
+describe('a reversed loop', () => {
+    const [hut, top] = [spot(1500, 1500), spot(0, 2000)];
+    const loop = courseThrough(along([spot(0, 0), top, hut, spot(0, 0)], 20), [
+        landmark('Top', 'summit', top),
+        landmark('Hut', 'hut', hut),
     ]);
+    const [, { id: topId }, { id: hutId }] = loop.checkpoints;
+
+    function reversePlan(changes) {
+        const hiker = hikerOn(loop, changes);
+        hiker.walk(spot(0, 0), spot(300, 300));
+        const { course: reversed, schedule } = reverseFromProgress(hiker.route, hiker.state);
+        return { ...withCourse(hiker.route.plan, hiker.state, reversed), schedule };
+    }
+
+    test('keeps its night’s stop', () => {
+        const plan = reversePlan({ schedule: { [hutId]: { at: 0, nextDayStart: '05:00' } } });
+        expect(guidedRoute(plan).legs.map(({ nightId }) => nightId)).toEqual([hutId, null]);
+    });
+
+    test('moves the turn-back time by the change in the descent', () => {
+        const plan = reversePlan({ turnBacks: [{ checkpointId: topId, at: 0 }] });
+        const oldDescentMinutes = loop.courseTimeMin - loop.checkpoints[1].segMinutes;
+        const newDescentMinutes = plan.course.checkpoints[3].segMinutes;
+        expect(plan.turnBacks).toEqual([
+            { checkpointId: topId, at: (oldDescentMinutes - newDescentMinutes) * 60_000 },
+        ]);
+    });
 });
 
 describe('the way back', () => {

@@ -40,6 +40,33 @@ export function passagesOf(
     return [...plan.earlier, ...rows.filter(tells)];
 }
 
+/** Course minutes from a checkpoint to the end of its day; null if `checkpoints` lacks it. */
+function getMinutesToDayEnd(
+    { schedule }: HikePlan,
+    checkpoints: Checkpoint[],
+    checkpointId: string
+) {
+    const index = checkpoints.findIndex(({ id }) => id === checkpointId);
+    if (index < 0) return null;
+    let minutes = 0;
+    for (const { id, segMinutes } of checkpoints.slice(index + 1)) {
+        minutes += segMinutes;
+        if (schedule[id]?.nextDayStart) break;
+    }
+    return minutes;
+}
+
+/** Moves each turn-back time by the change in the walk that follows its checkpoint. */
+function shiftTurnBacks(plan: HikePlan, checkpoints: Checkpoint[]): HikePlan['turnBacks'] {
+    return plan.turnBacks.flatMap(({ checkpointId, at }) => {
+        const oldMinutes = getMinutesToDayEnd(plan, plan.course.checkpoints, checkpointId);
+        const newMinutes = getMinutesToDayEnd(plan, checkpoints, checkpointId);
+        if (oldMinutes === null || newMinutes === null) return [];
+        const extraMinutes = Math.round((newMinutes - oldMinutes) * plan.paceFactor);
+        return { checkpointId, at: at - extraMinutes * MINUTE_MS };
+    });
+}
+
 /** The plan on another course. Checkpoints that stay keep their times, and new ones get new ids. */
 export function withCourse(plan: HikePlan, state: Guidance, course: Course): HikePlan {
     const revision = plan.revision + 1;
@@ -54,6 +81,7 @@ export function withCourse(plan: HikePlan, state: Guidance, course: Course): Hik
         ...plan,
         revision,
         course: { ...course, checkpoints },
+        turnBacks: shiftTurnBacks(plan, checkpoints),
         sideTrips: [],
         earlier: passagesOf(plan, state, dropped),
     };
@@ -117,16 +145,29 @@ export function extendedBy(
             ({ id }) => !course.checkpoints.some((old) => old.id === id)
         ),
         fromM: Math.min(state.progress.atM, route.alongM[fork]),
-        // A top before the branch has to be left that much sooner.
-        turnBacks: route.plan.turnBacks.map(({ checkpointId, at }) => ({
-            checkpointId,
-            at: course.checkpoints.some(
-                ({ id, lineIndex }) => id === checkpointId && lineIndex <= fork
-            )
-                ? at - Math.round(trip.extraMinutes * route.plan.paceFactor) * MINUTE_MS
-                : at,
-        })),
     };
+}
+
+/**
+ * The course from the hiker's position back to its start. Unreached checkpoints keep their ids, and
+ * with them their night's stop and turn-back time, but lose their planned arrival.
+ */
+export function reverseFromProgress(
+    { alongM, plan }: GuidedRoute,
+    { progress, reached }: Guidance
+) {
+    const nextVertex = Math.min(indexAtOrBefore(alongM, progress.atM) + 1, alongM.length - 1);
+    const forward = sliceCourse(plan.course, 0, nextVertex);
+    const forwardIds = forward.checkpoints.map(({ id }) => id).reverse();
+    const reversed = reverseCourse(forward);
+    const checkpoints = reversed.checkpoints.map((checkpoint, i) =>
+        reached[forwardIds[i]] ? checkpoint : { ...checkpoint, id: forwardIds[i] }
+    );
+    const schedule = { ...plan.schedule };
+    for (const { id } of checkpoints) {
+        if (schedule[id]) schedule[id] = { ...schedule[id], at: null };
+    }
+    return { course: { ...reversed, checkpoints }, schedule };
 }
 
 /** The end of a track, back to its last wide gap. */

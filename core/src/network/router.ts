@@ -23,7 +23,7 @@ export interface Reach {
     segments(): TrailSegment[];
 }
 
-/** Never takes a closed way or goes against a one-way trail. */
+/** Never takes a closed way. */
 export interface Router {
     route(from: TrailSpot, to: TrailSpot): Route | null;
     reachFrom(start: TrailSpot, maxMinutes: number): Reach;
@@ -39,27 +39,40 @@ interface Label {
     via: number;
 }
 
-export function arcCostsOf({ segments, arcMinutes }: Network, weightOf: Weighting): Float64Array {
+export function arcCostsOf(
+    { segments, arcMinutes }: Network,
+    weightOf: Weighting,
+    contraflowWeight = Infinity
+): Float64Array {
     const costs = new Float64Array(arcMinutes.length).fill(Infinity);
     segments.forEach((segment, index) => {
         const weight = segment.closed ? Infinity : weightOf(segment);
         if (weight === Infinity) return;
         costs[2 * index] = arcMinutes[2 * index] * weight;
-        if (!segment.oneWay) costs[2 * index + 1] = arcMinutes[2 * index + 1] * weight;
+        const reverseWeight = segment.oneWay ? weight * contraflowWeight : weight;
+        if (reverseWeight === Infinity) return;
+        costs[2 * index + 1] = arcMinutes[2 * index + 1] * reverseWeight;
     });
     return costs;
 }
 
-/** A weight of Infinity bars a segment. */
-export function createRouter(network: Network, weightOf: Weighting = avoidExpert): Router {
+/**
+ * A weight of Infinity bars a segment. `contraflowWeight` multiplies the cost of walking against a
+ * one-way segment.
+ */
+export function createRouter(
+    network: Network,
+    weightOf: Weighting = avoidExpert,
+    contraflowWeight = Infinity
+): Router {
     const { segments, segmentIndex, arcHead, firstExit, exits } = network;
-    const search = createSearch(network, arcCostsOf(network, weightOf));
+    const search = createSearch(network, arcCostsOf(network, weightOf, contraflowWeight));
 
     function priceOf(leg: Leg, backward: boolean) {
         if (leg.from === leg.to) return { cost: 0, minutes: 0 };
         const walked = backward ? reverseLeg(leg) : leg;
-        const weight = mayWalk(walked) ? weightOf(leg.segment) : Infinity;
-        if (weight === Infinity) return null;
+        const weight = weightOf(leg.segment) * (mayWalk(walked) ? 1 : contraflowWeight);
+        if (weight === Infinity || leg.segment.closed) return null;
         const minutes = walkingMinutes(lineOfLeg(walked), leg.segment.kind);
         return { cost: minutes * weight, minutes };
     }

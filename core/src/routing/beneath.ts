@@ -60,3 +60,19 @@ export function trailsBeneath(area: Area, drawn: readonly Position[]) {
     );
     return { path, heightsM: snaps.map((snap) => snap?.position[2] ?? null) };
 }
+
+/** A shorter distance against one-way trails is position error. */
+const MIN_CONTRAFLOW_M = 100;
+
+/** Whether `line` runs against the direction of one-way trails beneath it. */
+export function opposesOneWayTrail(area: Area, line: readonly Position[]): boolean {
+    const snaps = withShortSteps(line).map((point) => area.snapper.nearest(point, ON_TRAIL_M));
+    let contraflowM = 0;
+    for (let i = 1; i < snaps.length; i++) {
+        const [from, to] = [snaps[i - 1], snaps[i]];
+        if (from?.segment.oneWay && from.segment === to?.segment && to.at < from.at) {
+            contraflowM += distanceM(from.position, to.position);
+        }
+    }
+    return contraflowM >= MIN_CONTRAFLOW_M;
+}

@@ -13,8 +13,8 @@ import { courseOver, footingsAt, ON_TRAIL_M } from './ways';
 /** A descent may take this many times as long as the present one, within limits. */
 const LONGEST = { times: 3, leastMin: 180, mostMin: 900 };
 const SAME_TIME_MIN = 5;
-/** With more than this still to walk, a hiker is not down yet. */
-const MOST_MINUTES_BEYOND = 300;
+/** With more than this still to descend, a hiker is not down yet. */
+const MAX_ABOVE_VALLEY_M = 500;
 
 /** Where the descent begins: the last visit to the course's mountain, or else its highest stop. */
 export function topOf({ checkpoints, mountainId }: Course): Checkpoint {
@@ -44,8 +44,8 @@ function viaOf({ checkpoints, line }: Course): string | null {
 }
 
 /**
- * Other ways from a course's top to named trailheads, quickest first. Those of the `listed` courses
- * are preferred. Expert ground is offered only from a top that cannot be left without it.
+ * Other ways from a course's top to named trailheads. Those of the `listed` courses are
+ * preferred. Expert ground is offered only from a top that cannot be left without it.
  */
 export function descentsOf(
     area: Area,
@@ -63,7 +63,7 @@ export function descentsOf(
     const box = boundsAround(course.line[top.lineIndex], reachM);
     const timed = exitsOf(area, usualIds)
         .filter(({ landmark }) => containsPoint(box, lngLatOf(landmark)))
-        .filter((exit) => exit.landmark.name !== null && exit.minutesBeyond <= MOST_MINUTES_BEYOND)
+        .filter((exit) => exit.landmark.name !== null && exit.aboveValleyM <= MAX_ABOVE_VALLEY_M)
         .map((exit) => ({ ...exit, minutes: reach.minutes(exit.spot) || Infinity }))
         .sort((a, b) => a.minutes - b.minutes);
     const last = course.line.length - 1;

@@ -51,8 +51,9 @@ function addsNothing(way: WayOut, other: WayOut): boolean {
 }
 
 /**
- * The ways from one start that are worth choosing between, quickest first. Left out are those that
- * end beside a better one, stop short of it, or pass it only to climb again or tramp a road.
+ * The ways from one start that are worth choosing between: served exits first, then the quickest.
+ * Left out are those that end beside a better one, stop short of it, or pass it only to climb again
+ * or tramp a road.
  */
 export function distinctWays(ways: readonly WayOut[]): WayOut[] {
     const quicker = (a: WayOut, b: WayOut) => a.route.minutes - b.route.minutes;
@@ -61,5 +62,5 @@ export function distinctWays(ways: readonly WayOut[]): WayOut[] {
         if (kept.length >= (way.served ? MOST_WAYS.served : MOST_WAYS.unserved)) break;
         if (!kept.some((other) => addsNothing(way, other))) kept.push(way);
     }
-    return kept.sort(quicker);
+    return kept.sort((a, b) => Number(b.served) - Number(a.served) || quicker(a, b));
 }

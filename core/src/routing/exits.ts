@@ -1,34 +1,37 @@
 import type { TrailSegment } from '../catalog/model';
 import type { Landmark } from '../course/landmark';
 import type { CheckpointKind } from '../course/model';
-import { distanceM, lngLatOf, type Position } from '../geo/point';
-import { lineOfLeg, positionOfSpot, type Route, type TrailSpot } from '../network/leg';
+import { lngLatOf } from '../geo/point';
+import type { Route } from '../network/leg';
 import type { Reach } from '../network/router';
+import type { Snap } from '../network/snap';
+import { inJapan, MINUTE_MS } from '../time/japanTime';
 import type { Area } from './area';
 import { pointFinder } from './pointFinder';
 import { footingsAt } from './ways';
 
 /** A place where a hike can end, and its point on the trails. */
-export interface Exit {
+interface Exit {
     landmark: Landmark;
-    spot: TrailSpot;
-    /** Cars, buses or trains come here. Other trailheads may lie far up a gated road. */
+    spot: Snap;
+    /** People are known to arrive here. Other trailheads may lie far up a gated road. */
     served: boolean;
-    /** The hiker's own course, or one of the mountain's listed ones, starts or ends here. */
+    /** The hiker's own course, or a standard one, starts or ends here. */
     usual: boolean;
-    /** The walk that is reckoned to remain from here to transport. */
-    minutesBeyond: number;
+    /** The only transport here is a ropeway or lift. */
+    needsRopeway: boolean;
+    hasHut: boolean;
+    /** The estimated descent that remains from an exit that is not served. */
+    aboveValleyM: number;
 }
 
 export interface WayOut extends Exit {
     route: Route;
 }
 
-const TRANSPORT: readonly CheckpointKind[] = ['station', 'ropeway', 'bus', 'parking'];
+const GROUND_TRANSPORT: readonly CheckpointKind[] = ['station', 'bus', 'parking'];
 const EXIT_RADIUS_M = 100;
-const SERVED_WITHIN_M = 300;
-/** The walk that is reckoned to remain from a trailhead that nothing is known to serve. */
-const ROAD_WALK_MIN = 90;
+export const SERVED_WITHIN_M = 300;
 const BESIDE_M = 150;
 /**
  * Some "trailheads" are only where a route leaves a mountain hut. A hut beside one and the lack of
@@ -36,71 +39,84 @@ const BESIDE_M = 150;
  */
 const VALLEY_M = [Infinity, 1300, 800];
 const DESCENT_MIN_PER_M = 0.4;
-const VALLEY_RISE_M = 100;
+/**
+ * An unconfirmed exit is taken only if every confirmed one is this much further. The higher a road
+ * end lies, the longer the gated road below it may be.
+ */
+const UNCONFIRMED_PENALTY = { minutes: 120, minutesPerHeightM: 0.25 };
 /** A place that can be named to a taxi or the police is worth a few more steps. */
-const NAME_WORTH_MIN = 5;
+const UNNAMED_PENALTY_MIN = 5;
+/** A hiker who arrives outside these hours, Japan time, would wait for the ropeway overnight. */
+const ROPEWAY_HOURS = { from: 5, until: 17 };
 
 const isRoad = ({ kind }: TrailSegment) => kind === 'paved' || kind === 'forest_road';
 
 export function exitsOf(area: Area, usualIds: readonly (string | null)[] = []): Exit[] {
-    const transport = area.landmarks.filter(({ kind }) => TRANSPORT.includes(kind));
-    const trailheads = area.landmarks.filter(({ kind }) => kind === 'trailhead');
-    const hutsNear = pointFinder(area.landmarks.filter(({ kind }) => kind === 'hut').map(lngLatOf));
+    const listLandmarks = (...kinds: CheckpointKind[]) =>
+        area.landmarks.filter(({ kind }) => kinds.includes(kind));
+    const transport = listLandmarks(...GROUND_TRANSPORT);
+    const ropeways = listLandmarks('ropeway');
+    const hutsNear = pointFinder(listLandmarks('hut').map(lngLatOf));
     const transportNear = pointFinder(transport.map(lngLatOf));
-    return [...trailheads, ...transport].flatMap((landmark) => {
-        const [spot] = footingsAt(area, lngLatOf(landmark), EXIT_RADIUS_M);
+    const ropewaysNear = pointFinder(ropeways.map(lngLatOf));
+    return [...listLandmarks('trailhead'), ...ropeways, ...transport].flatMap((landmark) => {
+        const point = lngLatOf(landmark);
+        const [spot] = footingsAt(area, point, EXIT_RADIUS_M);
         if (!spot) return [];
         const usual = usualIds.some((id) => id === landmark.placeId);
-        const exit = { landmark, spot, usual, served: true, minutesBeyond: 0 };
-        if (landmark.kind !== 'trailhead') return exit;
-        if (transportNear(lngLatOf(landmark), SERVED_WITHIN_M).length > 0) return exit;
-        const atHut = hutsNear(spot.position, BESIDE_M).length > 0;
+        const hasTransport = transportNear(point, SERVED_WITHIN_M).length > 0;
+        const needsRopeway = !hasTransport && ropewaysNear(point, SERVED_WITHIN_M).length > 0;
+        const hasHut = hutsNear(spot.position, BESIDE_M).length > 0;
+        const exit = { landmark, spot, usual, needsRopeway, hasHut, served: true, aboveValleyM: 0 };
+        if (hasTransport || needsRopeway) return exit;
         const roadless = !area.snapper.nearest(spot.position, BESIDE_M, isRoad);
-        const valleyM = VALLEY_M[Number(atHut) + Number(roadless)];
-        const aboveM = Math.max((spot.position[2] ?? 0) - valleyM, 0);
-        if (usual && !(atHut && roadless && aboveM > 0)) return exit;
-        return {
-            ...exit,
-            served: false,
-            minutesBeyond: ROAD_WALK_MIN + aboveM * DESCENT_MIN_PER_M,
-        };
+        const valleyM = VALLEY_M[Number(hasHut) + Number(roadless)];
+        const aboveValleyM = Math.max((spot.position[2] ?? 0) - valleyM, 0);
+        if (usual && !(hasHut && roadless && aboveValleyM > 0)) return exit;
+        return { ...exit, served: false, aboveValleyM };
     });
 }
 
-function cheapestOf(reach: Reach, exits: readonly Exit[]): WayOut | null {
-    let best: Exit | null = null;
-    let leastCost = Infinity;
-    for (const exit of exits) {
-        const nameless = exit.landmark.name === null ? NAME_WORTH_MIN : 0;
-        const cost = (reach.cost(exit.spot) ?? Infinity) + exit.minutesBeyond + nameless;
-        if (cost < leastCost) [best, leastCost] = [exit, cost];
-    }
-    const route = best && reach.route(best.spot);
-    return best && route && { ...best, route };
+/** A ropeway that no standard course uses may be a ski lift or a ruin. */
+function isConfirmed(exit: Exit, arrivalAt: number | null): boolean {
+    if (!exit.needsRopeway) return exit.served;
+    if (!exit.usual) return false;
+    if (arrivalAt === null || exit.hasHut) return true;
+    const hour = inJapan(arrivalAt).hour();
+    return hour >= ROPEWAY_HOURS.from && hour < ROPEWAY_HOURS.until;
 }
 
-/** Whether a way comes by an exit, and from there only goes on down the valley. */
-function goesOnFrom({ route }: WayOut, exit: Exit): boolean {
-    const place = positionOfSpot(exit.spot);
-    const isBeside = (point: Position) => distanceM(point, place) < SERVED_WITHIN_M;
-    const passing = route.legs.findIndex((leg) => lineOfLeg(leg).some(isBeside));
-    const onward = route.legs.slice(passing);
-    if (passing < 0 || onward.some(({ segment }) => segment.expert)) return false;
-    const line = onward.flatMap(lineOfLeg);
-    const highestM = (place[2] ?? 0) + VALLEY_RISE_M;
-    return line.slice(line.findIndex(isBeside)).every((point) => (point[2] ?? 0) <= highestM);
+function getPenaltyMinutes(exit: Exit, arrivalAt: number | null): number {
+    const { minutes, minutesPerHeightM } = UNCONFIRMED_PENALTY;
+    const heightM = exit.spot.position[2] ?? 0;
+    return (
+        (isConfirmed(exit, arrivalAt) ? 0 : minutes + minutesPerHeightM * heightM) +
+        (exit.landmark.name === null ? UNNAMED_PENALTY_MIN : 0) +
+        exit.aboveValleyM * DESCENT_MIN_PER_M
+    );
 }
 
 /**
- * The exit with the least expert ground on the way and, of those, the quickest to transport. It does
- * not stop at a gated road if the way to transport leads on from there.
+ * The exit with the least expert ground on the way and, of those, the quickest that people can
+ * leave from. With a null `departureAt`, ropeways are assumed to be running.
  */
-export function bestWayOut(reach: Reach, exits: readonly Exit[]): WayOut | null {
-    const best = cheapestOf(reach, exits);
-    if (!best || best.served) return best;
-    const served = cheapestOf(
-        reach,
-        exits.filter((exit) => exit.served)
-    );
-    return served && goesOnFrom(served, best) ? served : best;
+export function bestWayOut(
+    reach: Reach,
+    exits: readonly Exit[],
+    departureAt: number | null = null
+): (WayOut & { penaltyMinutes: number }) | null {
+    let best: (Exit & { penaltyMinutes: number }) | null = null;
+    let minCost = Infinity;
+    for (const exit of exits) {
+        const walkCost = reach.cost(exit.spot) ?? Infinity;
+        if (walkCost >= minCost) continue;
+        const walkMs = (reach.minutes(exit.spot) ?? 0) * MINUTE_MS;
+        const arrivalAt = departureAt === null ? null : departureAt + walkMs;
+        const penaltyMinutes = getPenaltyMinutes(exit, arrivalAt);
+        if (walkCost + penaltyMinutes >= minCost) continue;
+        best = { ...exit, penaltyMinutes };
+        minCost = walkCost + penaltyMinutes;
+    }
+    const route = best && reach.route(best.spot);
+    return best && route && { ...best, route };
 }

@@ -1,7 +1,7 @@
 import type { Checkpoint, Course } from '../course/model';
 import { minutesOver, type Route, type TrailSpot } from '../network/leg';
 import type { Network } from '../network/network';
-import { avoidExpert, createRouter, type Router } from '../network/router';
+import { avoidExpert, createRouter, type Router, type Weighting } from '../network/router';
 import type { Area } from './area';
 
 /** Expert ground that the hiker has chosen is still left by its nearer end, within reason. */
@@ -46,11 +46,11 @@ function ridgesAround(network: Network, { segment, at }: TrailSpot): Ridges {
 export function routerFor(area: Area, ends: readonly TrailSpot[], planned: Ridges = []): Router {
     const chosen = [...planned, ...ends.flatMap((end) => ridgesAround(area.network(), end))];
     if (chosen.length === 0) return area.router();
-    return createRouter(area.network(), (segment) =>
+    const getWeight: Weighting = (segment) =>
         segment.expert && chosen.includes(segment.hazardName)
             ? CHOSEN_EXPERT_WEIGHT
-            : avoidExpert(segment)
-    );
+            : avoidExpert(segment);
+    return createRouter(area.network(), getWeight, area.contraflowWeight);
 }
 
 /** The ridges that a course takes to a checkpoint from the one before. */

@@ -46,7 +46,7 @@ describe('an expert ridge', () => {
     });
 });
 
-test('other descents come quickest first, without the present one or expert ground', () => {
+test('other descents come served first and then quickest, without the present one or expert ground', () => {
     const descents = descentsOf(range, roundTrip, []);
     expect(descents.map(({ endName, via, expert }) => [endName, via, expert])).toEqual([
         ['west', 'col', false],
@@ -60,6 +60,11 @@ test('an escape route is listed once, from the checkpoint where it branches off'
     expect(escapeRoutesOf(range, traverse).map(({ course }) => namesOn(course))).toEqual([
         ['col', 'west'],
     ]);
+});
+
+test('an escape route never repeats the planned descent', () => {
+    const viaPeak = courseBy([at('north'), at('peak'), at('west')]);
+    expect(escapeRoutesOf(range, viaPeak)).toEqual([]);
 });
 
 test('a side trip is offered at its first passing, and never to expert or closed ground', () => {

@@ -17,9 +17,9 @@ export function GoBackSheet({ onClose }: { onClose(): void }) {
     const { t } = useWording();
     const goBack = useAction(
         async (way: 'walked' | 'quickest') => {
-            await hike.goBack(way);
+            const { isDiverted } = await hike.goBack(way);
             onClose();
-            showToast(t('hike.marked.rerouted'));
+            showToast(t(isDiverted ? 'hike.goBack.diverted' : 'hike.marked.rerouted'));
         },
         { inline: true }
     );

@@ -61,6 +61,19 @@ test('the way back keeps to the trail where the track has a gap', async () => {
     );
 });
 
+test('the way back is found at the first fix after a gap', async () => {
+    const { phone, hike, start, walker, course } = await usualCourseUp('蓼科山');
+    await start(course);
+    await walker.advance(20 * MINUTE_MS);
+    phone.conditions.set({ locationDenied: true });
+    await walker.advance(40 * MINUTE_MS);
+    phone.conditions.set({ locationDenied: false });
+    await walker.advance(10_000);
+    await hike.goBack('walked');
+    const { line } = (await hike.view()).route.course;
+    expect(distanceM(line[line.length - 1], course.line[0])).toBeLessThan(30);
+});
+
 test('Add This Trail leads from another trail to the next checkpoint, which keeps its time', async () => {
     const { services, hike, start, walker, visit, course } = await usualCourseUp('高尾山');
     await start(course);

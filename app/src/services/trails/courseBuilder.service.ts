@@ -24,7 +24,7 @@ const NEXT_TAP_M = 8000;
 export function createCourseBuilderService({ catalog, adapters }: Base, areas: Areas) {
     async function wayBetween({ position: from }: Stop, { position: to }: Stop): Promise<Leg[]> {
         if (distanceM(from, to) > LONGEST_STEP_KM * 1000) throw new Refusal('trails.errors.tooFar');
-        const way = await searchWidening(areas, [from, to], (area) => {
+        const way = await searchWidening(areas.around, [from, to], (area) => {
             const starts = footingsAt(area, from, ON_STOP_M);
             const route = firstWay(area, starts, footingsAt(area, to, ON_STOP_M));
             return route && { route };

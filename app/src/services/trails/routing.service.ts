@@ -1,13 +1,17 @@
 import { courseOfDrawing } from '@yamashiori/core/course/gpx/course';
 import { lineToFollow } from '@yamashiori/core/course/gpx/line';
 import { bareLandmark } from '@yamashiori/core/course/landmark';
-import type { Course } from '@yamashiori/core/course/model';
+import type { Course, CourseSummary } from '@yamashiori/core/course/model';
 import { sliceCourse, withBeginning } from '@yamashiori/core/course/splice';
+import { boundsAround } from '@yamashiori/core/geo/bounds';
 import type { LngLat, Position } from '@yamashiori/core/geo/point';
 import type { Snap } from '@yamashiori/core/network/snap';
+import { Refusal } from '@yamashiori/core/refusal';
+import { allowRetreat, type Area } from '@yamashiori/core/routing/area';
+import { opposesOneWayTrail } from '@yamashiori/core/routing/beneath';
 import { descentReachM, descentsOf, topOf } from '@yamashiori/core/routing/descents';
 import { escapeRoutesOf } from '@yamashiori/core/routing/escapes';
-import { bestWayOut, exitsOf } from '@yamashiori/core/routing/exits';
+import { bestWayOut, exitsOf, SERVED_WITHIN_M } from '@yamashiori/core/routing/exits';
 import { ridgesBefore, withinReason, type Ridges } from '@yamashiori/core/routing/ridges';
 import { SIDE_TRIP_REACH_M, sideTripsOf } from '@yamashiori/core/routing/sideTrips';
 import {
@@ -26,15 +30,30 @@ const ESCAPE_REACH_M = 8000;
 /** Near a town, where trails are slowest to load, this much ground already fills the list. */
 const PLENTY = { reachM: 5000, descents: 10 };
 
+const getTrailheadIds = (course: CourseSummary) => [course.startTrailheadId, course.endTrailheadId];
+
 /** Routes on the bundled trails. Each starts on a trail, and null means that there is none. */
-export function createRoutingService({ catalog, adapters: { ids } }: Base, areas: Areas) {
+export function createRoutingService({ catalog, adapters: { clock, ids } }: Base, areas: Areas) {
     async function nearestTrail(point: LngLat, radiusM = NEAR_TRAIL_M): Promise<Snap | null> {
         return (await areas.around([point], radiusM)).snapper.nearest(point, radiusM);
     }
 
+    const loadRetreatArea: Areas['around'] = async (points, marginM) =>
+        allowRetreat(await areas.around(points, marginM));
+
+    /** The ends of the standard courses of the mountains in `area`. */
+    async function findStandardTrailheadIds({ landmarks }: Area) {
+        const mountainIds = landmarks.flatMap(({ mountainId }) => mountainId ?? []);
+        const courses = await Promise.all(mountainIds.map((id) => catalog.coursesOf(id)));
+        return courses
+            .flat()
+            .filter(({ source }) => source === 'standard')
+            .flatMap(getTrailheadIds);
+    }
+
     async function wayTo(from: LngLat, to: LngLat, endRadiusM: number, planned?: Ridges) {
         if (!(await nearestTrail(from))) return null;
-        return searchWidening(areas, [from, to], (area) => {
+        return searchWidening(loadRetreatArea, [from, to], (area) => {
             const starts = footingsAt(area, from, NEAR_TRAIL_M);
             const route = firstWay(area, starts, footingsAt(area, to, endRadiusM, 1), planned);
             return route && { route };
@@ -65,23 +84,34 @@ export function createRoutingService({ catalog, adapters: { ids } }: Base, areas
             return withBeginning(course, target.lineIndex, beginning);
         },
 
-        /** The quickest way to a trailhead, car park, bus stop or station, or to an end of the plan. */
-        async wayDown(from: LngLat, planned?: Course): Promise<Course | null> {
+        /**
+         * The quickest way to transport, or to a trailhead that is known to be in use: that of a
+         * standard course, of the `planned` one, or at the `origin` of the hike.
+         */
+        async wayDown(
+            from: LngLat,
+            { planned, origin }: { planned?: Course; origin?: LngLat } = {}
+        ): Promise<Course | null> {
             if (!(await nearestTrail(from))) return null;
-            const way = await searchWidening(areas, [from], (area) => {
-                const exits = exitsOf(
-                    area,
-                    planned && [planned.startTrailheadId, planned.endTrailheadId]
-                );
+            const atOrigin = origin
+                ? await catalog.placesIn(boundsAround(origin, SERVED_WITHIN_M))
+                : [];
+            const ownIds = [
+                ...atOrigin.map(({ id }) => id),
+                ...(planned ? getTrailheadIds(planned) : []),
+            ];
+            const way = await searchWidening(loadRetreatArea, [from], async (area) => {
+                const exits = exitsOf(area, [...ownIds, ...(await findStandardTrailheadIds(area))]);
                 for (const start of footingsAt(area, from, NEAR_TRAIL_M)) {
                     const found = withinReason(area, [start], (router) =>
-                        bestWayOut(router.reachFrom(start, Infinity), exits)
+                        bestWayOut(router.reachFrom(start, Infinity), exits, clock.now())
                     );
                     if (found) return found;
                 }
                 return null;
             });
-            if (!way?.route.legs.length) return null;
+            if (!way) return null;
+            if (way.route.legs.length === 0) throw new Refusal('hike.errors.alreadyDown');
             return courseOver(way.area, way.route.legs, { id: ids.uuid(), end: way.landmark });
         },
 
@@ -95,8 +125,13 @@ export function createRoutingService({ catalog, adapters: { ids } }: Base, areas
             return near.length >= PLENTY.descents ? near : within(descentReachM(course));
         },
 
-        escapeRoutes: async (course: Course) =>
-            escapeRoutesOf(await areas.gentlyAround(course.line, ESCAPE_REACH_M), course),
+        async escapeRoutes(course: Course) {
+            const area = allowRetreat(await areas.gentlyAround(course.line, ESCAPE_REACH_M));
+            return escapeRoutesOf(area, course, await findStandardTrailheadIds(area));
+        },
+
+        opposesOneWayTrail: async (line: readonly Position[]) =>
+            opposesOneWayTrail(await areas.along(line), line),
 
         sideTrips: async (course: Course) =>
             sideTripsOf(await areas.around(course.line, SIDE_TRIP_REACH_M), course),

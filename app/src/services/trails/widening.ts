@@ -11,18 +11,18 @@ const MARGINS_M = [2000, 6000, 15_000];
 
 interface Way {
     route: Route;
-    /** Of a way out: the walk that remains from its end. */
-    minutesBeyond?: number;
+    /** Of a way out: how much longer a way to a better exit may take. */
+    penaltyMinutes?: number;
 }
 
-function isBest(area: BoxedArea, { route, minutesBeyond }: Way): boolean {
+function isBest(area: BoxedArea, { route, penaltyMinutes }: Way): boolean {
     const [first, last] = [route.legs[0], route.legs[route.legs.length - 1]];
-    if (!first) return !minutesBeyond;
+    if (!first) return !penaltyMinutes;
     if (isExpert(route)) return false;
     const from = { segment: first.segment, at: first.from };
-    return minutesBeyond === undefined
+    return penaltyMinutes === undefined
         ? !mayLeave(area, area.box, route.minutes, from, { segment: last.segment, at: last.to })
-        : !mayLeave(area, area.box, route.minutes + minutesBeyond, from);
+        : !mayLeave(area, area.box, route.minutes + penaltyMinutes, from);
 }
 
 const isStranded = (area: BoxedArea, end: LngLat) =>
@@ -30,14 +30,14 @@ const isStranded = (area: BoxedArea, end: LngLat) =>
 
 /** Searches near its ends first, and further out while a better way could lie outside. */
 export async function searchWidening<Found extends Way>(
-    areas: Areas,
+    loadArea: Areas['around'],
     ends: LngLat[],
-    search: (area: Area) => Found | null
+    search: (area: Area) => Found | null | Promise<Found | null>
 ): Promise<(Found & { area: Area }) | null> {
     let result = null;
     for (const marginM of MARGINS_M) {
-        const area = await areas.around(ends, marginM);
-        const found = search(area);
+        const area = await loadArea(ends, marginM);
+        const found = await search(area);
         result = found && { ...found, area };
         if (found ? isBest(area, found) : ends.some((end) => isStranded(area, end))) break;
     }
