@@ -37,6 +37,16 @@ test('a hiker brings in tracks and a spreadsheet at once, and is asked what is u
     await expect(recordCards(hiker)).toHaveText([/Dawn walk/]);
 });
 
+test('a hiker imports two copies of a hike, and keeps the one with a title', async ({ hiker }) => {
+    await hiker.launch();
+    await pickForImport(hiker, {
+        'watch.gpx': kumotoriGpx().replace('Dawn walk', 'Morning Hike'),
+        'phone.gpx': kumotoriGpx(),
+    });
+    await expect(hiker.text('Looks like the same hike as “Dawn walk”')).toBeVisible();
+    await expect(hiker.button('Import 1 hike')).toBeVisible();
+});
+
 test('a hiker sees which 雲取山 was taken, and changes it for one row', async ({ hiker }) => {
     await hiker.launch();
     await pickForImport(hiker, { 'log.csv': '日付,山名\n2023/5/4,雲取山\n2024/8/3,雲取山' });

@@ -38,7 +38,9 @@ test.each(['0001-01-01', '1970-01-01', '1989-12-31'])('clears the placeholder ti
     expect(splitSegment([point])).toEqual([[[{ ...point, t: null }]]]);
 });
 
-test('ignores the default track name of a Garmin receiver', () => {
-    const track = { name: 'Current Track: 03 AUG 2024 09:00', note: '', track: [WALK] };
-    expect(hikesOfTracks([track], null)[0].facts.name).toBeNull();
-});
+test.each(['Current Track: 03 AUG 2024 09:00', 'Hiking 31/1/25 8:32 am', 'Morning Hike'])(
+    'ignores the default title %s',
+    (name) => {
+        expect(hikesOfTracks([{ name, note: '', track: [WALK] }], null)[0].facts.name).toBeNull();
+    }
+);

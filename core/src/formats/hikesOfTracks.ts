@@ -15,9 +15,12 @@ const RESUMES_WITHIN_M = 2000;
 const RIDES_WITHIN_M = 10_000;
 const BACK_AT_START_M = 300;
 
-/** What apps and loggers call a track that no one has named. */
-const UNNAMED =
-    /^(track|untitled( path)?|active log|current track|トラック)?([\s#:\dTZ_/.-]|(?<=\d )[a-z]{3}(?= \d{4}))*$/i;
+/** The title that an app or a logger gives a track by default, optionally before a timestamp. */
+const DEFAULT_TITLE =
+    /^(track|untitled( path)?|active log|current track|トラック|hiking|walking|(morning|lunch|afternoon|evening|night) (hike|walk)|(朝|昼|午後|夕方|夜)のハイキング)/i;
+const TIMESTAMP = /^([\s#:\dTZ_/.-]|[ap]m|(?<=\d )[a-z]{3}(?= \d{4}))*$/i;
+
+const isDefaultTitle = (title: string) => TIMESTAMP.test(title.replace(DEFAULT_TITLE, ''));
 
 const firstOf = (track: Track) => track[0][0];
 const lastOf = (track: Track) => track[track.length - 1][track[track.length - 1].length - 1];
@@ -82,10 +85,11 @@ export function hikesOfTracks(tracks: GpxTrack[], fileTitle: string | null): Fou
         }
         const hike = hikes[hikes.length - 1];
         for (const segment of track) hike.track.push(segment);
-        if (name && !UNNAMED.test(name)) hike.names.add(name);
+        if (name && !isDefaultTitle(name)) hike.names.add(name);
         if (note) hike.notes.add(note);
     }
-    const fallback = hikes.length === 1 && fileTitle && !UNNAMED.test(fileTitle) ? fileTitle : null;
+    const fallback =
+        hikes.length === 1 && fileTitle && !isDefaultTitle(fileTitle) ? fileTitle : null;
     return hikes.map(({ track, names, notes }) => ({
         row: null,
         facts: { name: sharedName([...names]) ?? fallback, note: [...notes].join('\n\n') },

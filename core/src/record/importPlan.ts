@@ -21,12 +21,13 @@ export interface ImportStep {
     id: string;
     action: ImportAction;
     /** The record, or the earlier hike of the batch, that this is another account of. */
-    twin: (Account & { id: string }) | null;
+    twin: Known | null;
     /** The twin already holds all that this could add. */
     isDuplicate: boolean;
 }
 
-type Known = Account & { id: string; file?: number };
+/** `file` is the index of the last file that added or matched this hike. */
+type Known = Account & { id: string; file?: number; isStored?: boolean };
 
 function daysOf({ facts }: Account): string[] {
     const [days, last] = [[facts.date], lastDayOf(facts)];
@@ -52,7 +53,7 @@ export function planImport(
             if (!byDay.get(day)?.push(known)) byDay.set(day, [known]);
         }
     }
-    existing.forEach(remember);
+    for (const record of existing) remember({ ...record, isStored: true });
 
     return incoming.map((hike) => {
         // Two rows of one logbook are two hikes, however alike.

@@ -93,7 +93,9 @@ async function identify(
 ): Promise<NamedMountain> {
     const asWritten = await lookup.namesakesOf(entry.text);
     let candidates = asWritten.length > 0 ? asWritten : await lookup.namesakesOf(entry.name);
-    const hasAside = candidates.length > asWritten.length;
+    // Some catalog names contain brackets, such as 八ヶ岳（赤岳）.
+    const isCatalogName = candidates.some((mountain) => mountain.name === entry.text);
+    const hasAside = candidates.length > asWritten.length && !isCatalogName;
     const name = hasAside ? entry.name : entry.text;
 
     const ownHeightM = heightIn(entry.aside);

@@ -27,6 +27,7 @@ export function IncomingCard({ hike, givenDate, onDate, onAction, onMountain }: 
     const { facts, twin, isDuplicate, row, fileName } = hike;
     const actions: ImportAction[] =
         twin && !isDuplicate ? ['merge', 'add', 'skip'] : ['add', 'skip'];
+    const isInLogbook = isDuplicate && twin?.isStored;
     const origin = [fileName, row !== null && t('logbook.import.rows', { count: 1, rows: row })];
     const remarks = {
         notListed: hike.named.filter(({ candidates }) => candidates.length === 0),
@@ -53,8 +54,8 @@ export function IncomingCard({ hike, givenDate, onDate, onAction, onMountain }: 
                     )
             )}
             {hike.isFuture && <Notice tone="warning" message={t('logbook.import.future')} />}
-            {isDuplicate && <Notice icon="check" message={t('logbook.import.duplicate')} />}
-            {twin && !isDuplicate && (
+            {isInLogbook && <Notice icon="check" message={t('logbook.import.duplicate')} />}
+            {twin && !isInLogbook && (
                 <Notice
                     icon="call-merge"
                     message={t('logbook.import.sameAs', { name: names.record(twin.facts) })}

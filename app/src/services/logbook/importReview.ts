@@ -104,11 +104,18 @@ export function reviewImport(reading: ImportReading, answers: ImportAnswers) {
     }
 
     const dayOf = ({ facts }: ReadHike) => facts.date ?? '';
+    // Of two equal tracks the first is added, so one with a title sorts first.
+    const hasTitle = ({ facts }: ReadHike) => facts.name !== null;
     const all = files
         .flatMap(({ name, hikes }, file) =>
             hikes.map((hike) => ({ ...answered(hike), file, fileName: name }))
         )
-        .sort((a, b) => +(dayOf(a) > dayOf(b)) - +(dayOf(a) < dayOf(b)) || b.points - a.points);
+        .sort(
+            (a, b) =>
+                +(dayOf(a) > dayOf(b)) - +(dayOf(a) < dayOf(b)) ||
+                b.points - a.points ||
+                +hasTitle(b) - +hasTitle(a)
+        );
     const dated = all.flatMap((hike) => {
         const { date } = hike.facts;
         return date === null ? [] : [{ ...hike, facts: { ...hike.facts, date } }];

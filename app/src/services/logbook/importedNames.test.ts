@@ -124,6 +124,10 @@ describe('a cell as a hiker writes it', () => {
         }
     );
 
+    test('does not turn a catalog name with brackets into a title', async () => {
+        expect((await factsOf('八ヶ岳（赤岳）')).name).toBeNull();
+    });
+
     test('may say which top was not reached, and its words are kept', async () => {
         expect(await factsOf('槍ヶ岳、奥穂高岳（雨で撤退）')).toMatchObject({
             name: '槍ヶ岳、奥穂高岳（雨で撤退）',
