@@ -1,4 +1,4 @@
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type ParseKeys, type TFunction, type TOptions } from 'i18next';
 import { achievements } from './achievements';
 import type { Language } from './bilingual';
 import { climb } from './climb';
@@ -36,6 +36,16 @@ declare module 'i18next' {
 
 export type Translate = TFunction;
 
+/** Caches calls that pass only a key. Uncached, i18next takes a tenth of a screen's render time. */
+function cacheStaticTexts(translate: Translate): Translate {
+    const textsByKey = new Map<string, string>();
+    return ((key: ParseKeys, options?: TOptions) => {
+        if (options) return translate(key, options);
+        if (!textsByKey.has(key)) textsByKey.set(key, translate(key));
+        return textsByKey.get(key);
+    }) as Translate;
+}
+
 export function translatorFor(language: Language): Translate {
     const translation = Object.fromEntries(
         Object.entries(TEXTS).map(([feature, texts]) => [feature, texts[language]])
@@ -48,5 +58,5 @@ export function translatorFor(language: Language): Translate {
         // Nothing here is HTML: whatever writes a page escapes its own values.
         interpolation: { escapeValue: false },
     });
-    return i18n.t;
+    return cacheStaticTexts(i18n.t);
 }

@@ -28,7 +28,8 @@ export interface Showpiece {
     profile: Profile | null;
 }
 
-export interface Found {
+export interface MountainMatches {
+    query: string;
     withCourses: Mountain[];
     withoutCourses: Mountain[];
 }
@@ -46,11 +47,12 @@ export function createBrowseService(catalog: Catalog) {
 
     return {
         showpiece,
-        async search(text: string): Promise<Found> {
-            const found = await catalog.searchMountains(text, SEARCH_LIMIT);
+        async search(query: string): Promise<MountainMatches> {
+            const mountains = await catalog.searchMountains(query, SEARCH_LIMIT);
             return {
-                withCourses: found.filter(({ courseCount }) => courseCount > 0),
-                withoutCourses: found.filter(({ courseCount }) => courseCount === 0),
+                query,
+                withCourses: mountains.filter(({ courseCount }) => courseCount > 0),
+                withoutCourses: mountains.filter(({ courseCount }) => courseCount === 0),
             };
         },
         /** The best-known mountains of a list that have courses. */

@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type EndpointBuilder } from '@reduxjs/toolkit/query/react';
 import type { Services } from '../services/createServices';
 import { TOPICS, type Topic } from '../storage/events';
@@ -24,7 +25,8 @@ export function serviceQuery<Result, Argument = void>(
         providesTags: topics,
         queryFn: (argument, { extra }) =>
             read(extra as Services, argument).then(
-                (data) => ({ data }),
+                // Immer skips a frozen root. Otherwise it would freeze every vertex of a line.
+                (data) => ({ data: freeze(data) }),
                 (error: unknown) => ({ error })
             ),
     });

@@ -1,7 +1,7 @@
 import { STANDARD_PACE } from '../course/walkingTime';
-import type { LngLatBounds } from '../geo/bounds';
+import { containsPoint, type LngLatBounds } from '../geo/bounds';
 import { distanceM, type LngLat } from '../geo/point';
-import type { TrailSpot } from '../network/leg';
+import { positionOfSpot, type TrailSpot } from '../network/leg';
 import type { Reach } from '../network/router';
 import type { Area } from './area';
 
@@ -23,6 +23,21 @@ function rimOf(area: Area, [west, south, east, north]: LngLatBounds, reach: Reac
     return rim;
 }
 
+/** A lower bound on the walking time between `spot` and the nearest edge of `box`. */
+function getMinMinutesToEdge(box: LngLatBounds, spot: TrailSpot): number {
+    const position = positionOfSpot(spot);
+    if (!containsPoint(box, position)) return 0;
+    const [lon, lat] = position;
+    const [west, south, east, north] = box;
+    const edgeDistanceM = Math.min(
+        distanceM(position, [west, lat]),
+        distanceM(position, [east, lat]),
+        distanceM(position, [lon, south]),
+        distanceM(position, [lon, north])
+    );
+    return edgeDistanceM * LEAST_MIN_PER_M;
+}
+
 /**
  * Whether, within `minutes` on ordinary trails, a walk could leave the box that the area was loaded
  * for and, if it has an end, come back to it. If not, a wider area holds nothing quicker.
@@ -34,6 +49,8 @@ export function mayLeave(
     from: TrailSpot,
     to?: TrailSpot
 ): boolean {
+    const minMinutesBack = to ? getMinMinutesToEdge(box, to) : 0;
+    if (getMinMinutesToEdge(box, from) + minMinutesBack > minutes) return false;
     const out = rimOf(area, box, area.router().reachFrom(from, minutes));
     if (!to || out.length === 0) return out.length > 0;
     return rimOf(area, box, area.router().reachTo(to, minutes)).some((back) =>

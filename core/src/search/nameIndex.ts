@@ -12,6 +12,7 @@ const CODE_BITS = 12;
 /** "Mountain" and "peak" as names end in them, which a hiker may well leave off. */
 const GENERIC =
     '[がの]?(山|岳|峰|やま|さん|ざん|せん|[ただ]け|みね)|(ga|no)?(yama|[sz]an|sen|[td]ake|mine)';
+const MAX_GENERIC_LENGTH = 'gayama'.length;
 const ONLY_GENERIC = new RegExp(`^(${GENERIC})$`);
 const ENDS_GENERIC = new RegExp(`.(${GENERIC})$`);
 
@@ -61,9 +62,11 @@ export function searchNameIndex(index: string, query: string, limit: number): nu
     const starting = new Set<number>();
     for (let at = index.indexOf(lineStart); at >= 0; at = index.indexOf(lineStart, at + 1)) {
         const tabAt = index.indexOf('\t', at);
-        const rest = index.slice(at + lineStart.length, tabAt);
-        if (rest === '') note(tabAt, exactCost);
-        else if (ONLY_GENERIC.test(rest)) note(tabAt, COST.stem);
+        const suffixStart = at + lineStart.length;
+        if (starting.size >= limit && tabAt - suffixStart > MAX_GENERIC_LENGTH) continue;
+        const suffix = index.slice(suffixStart, tabAt);
+        if (suffix === '') note(tabAt, exactCost);
+        else if (ONLY_GENERIC.test(suffix)) note(tabAt, COST.stem);
         else if (starting.size < limit) starting.add(note(tabAt, COST.start));
     }
 

@@ -1,69 +1,40 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useWording } from '../../providers/WordingProvider';
-import { SHELVES, type Found } from '../../services/browse.service';
-import { useMountainSearchQuery } from '../../store/catalog.queries';
-import { Pending } from '../Feedback/Pending';
+import { useStyles } from '../../theme/useStyles';
 import { SearchField } from '../Field/SearchField';
-import { ActiveHikeCard } from '../Hike/ActiveHikeCard';
-import { CurrentPlanCard } from '../PlanEditor/CurrentPlanCard';
-import { ListScreen } from '../Screen/Screen';
-import { resultsOf, SearchResult, type Result } from './SearchResult';
-import { Shelf } from './Shelf';
-import { Shortcuts } from './Shortcuts';
+import { Deferred } from '../Layout/Deferred';
+import { Column } from '../Layout/Layout';
+import { FixedHeaderScreen } from '../Screen/Screen';
+import { BrowseList } from './BrowseList';
+import { SearchResultList } from './SearchResultList';
+import { stylesheet } from './style';
 
-type Item = { listId: string } | { result: Result };
-
-const SCREENFUL = 8;
-const SHELF_ITEMS: Item[] = SHELVES.map((listId) => ({ listId }));
-
-const renderItem = ({ item }: { item: Item }) =>
-    'listId' in item ? <Shelf {...item} /> : <SearchResult {...item} />;
-
-/** Rows below the first screenful follow a moment later, so that they never hold up typing. */
-function useResultItems(found: Found | undefined): Item[] {
-    const items = useMemo(
-        () => (found ? resultsOf(found) : []).map((result) => ({ result })),
-        [found]
-    );
-    const settled = useDeferredValue(items);
-    return [...items.slice(0, SCREENFUL), ...settled.slice(SCREENFUL, items.length)];
-}
-
+/** Both lists stay mounted, so the first keystroke and clearing the field rebuild neither. */
 export function Climb() {
+    const styles = useStyles(stylesheet);
     const { t } = useWording();
-    const [typed, setTyped] = useState('');
-    const searching = typed.trim() !== '';
-    const search = useMountainSearchQuery(typed.trim(), {
-        skip: !searching,
-        selectFromResult: ({ data, error }) => ({ data, error }),
-    });
-    const results = useResultItems(search.data);
+    const [inputText, setInputText] = useState('');
+    const query = inputText.trim();
     return (
-        <ListScreen
+        <FixedHeaderScreen
             title={t('common.tabs.Climb')}
-            data={searching ? results : SHELF_ITEMS}
-            renderItem={renderItem}
-            initialNumToRender={searching ? SCREENFUL : 1}
-            maxToRenderPerBatch={searching ? SCREENFUL : 1}
-            windowSize={3}
-            ListEmptyComponent={<Pending query={search} />}
             header={
-                <>
-                    <SearchField
-                        label={t('climb.search')}
-                        placeholder={t('climb.searchHint')}
-                        value={typed}
-                        onChange={setTyped}
-                    />
-                    {!searching && (
-                        <>
-                            <ActiveHikeCard />
-                            <CurrentPlanCard />
-                            <Shortcuts />
-                        </>
-                    )}
-                </>
+                <SearchField
+                    label={t('climb.search')}
+                    placeholder={t('climb.searchHint')}
+                    value={inputText}
+                    onChange={setInputText}
+                />
             }
-        />
+        >
+            <Deferred>
+                <Column fill style={query !== '' && styles.hidden}>
+                    <BrowseList />
+                </Column>
+                <Column fill style={query === '' && styles.hidden}>
+                    <SearchResultList query={query} />
+                </Column>
+            </Deferred>
+        </FixedHeaderScreen>
     );
 }

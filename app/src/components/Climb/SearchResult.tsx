@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Mountain } from '@yamashiori/core/catalog/model';
 import { memo } from 'react';
 import { useWording } from '../../providers/WordingProvider';
-import type { Found } from '../../services/browse.service';
+import type { MountainMatches } from '../../services/browse.service';
 import { useStyles } from '../../theme/useStyles';
 import { EmptyState } from '../Feedback/EmptyState';
 import { Icon } from '../Icon/Icon';
@@ -12,17 +12,22 @@ import { Tag } from '../Tag/Tag';
 import { Text } from '../Text/Text';
 import { stylesheet } from './style';
 
-export type Result = Mountain | 'noMatch' | 'withCourses' | 'createCourse' | 'blankCourse';
+export type ResultRow = Mountain | 'noMatch' | 'withCourses' | 'createCourse' | 'blankCourse';
 
 /** The rows of a search: mountains with courses, then those to draw a course for. */
-export function resultsOf({ withCourses, withoutCourses }: Found): Result[] {
-    const rows: Result[] = [];
+export function buildResultRows({
+    query,
+    withCourses,
+    withoutCourses,
+}: MountainMatches): ResultRow[] {
+    if (query === '') return [];
+    const rows: ResultRow[] = [];
     if (withCourses.length + withoutCourses.length === 0) rows.push('noMatch');
     if (withCourses.length > 0) rows.push('withCourses', ...withCourses);
     return [...rows, 'createCourse', ...withoutCourses, 'blankCourse'];
 }
 
-export const SearchResult = memo(function SearchResult({ result }: { result: Result }) {
+export const SearchResult = memo(function SearchResult({ result }: { result: ResultRow }) {
     const { navigate } = useNavigation();
     const styles = useStyles(stylesheet);
     const { t } = useWording();

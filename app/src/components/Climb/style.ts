@@ -18,6 +18,7 @@ export const stylesheet = (colors: Colors) =>
             borderRadius: radius.card,
             backgroundColor: colors.card,
         },
+        hidden: { display: 'none' },
         wideShortcut: { flexBasis: '100%' },
         shortcutTitle: { flex: 1 },
         section: { marginTop: space.s },

@@ -1,13 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { Course } from '@yamashiori/core/course/model';
-import { boundsOf } from '@yamashiori/core/geo/bounds';
 import type { Position } from '@yamashiori/core/geo/point';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from '../../providers/ServicesProvider';
 import { useWording } from '../../providers/WordingProvider';
 import type { ScreenProps } from '../../routes';
 import { useCourseQuery, useMountainQuery } from '../../store/catalog.queries';
-import { space } from '../../theme/tokens';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
 import { Card } from '../Card/Card';
@@ -17,10 +15,11 @@ import { MountainNotices } from '../CourseList/MountainNotices';
 import { ElevationProfile } from '../ElevationProfile/ElevationProfile';
 import { useAction } from '../Feedback/useAction';
 import { CourseFigures } from '../Figures/Figures';
+import { Deferred } from '../Layout/Deferred';
 import { Column } from '../Layout/Layout';
 import { DetailScreen } from '../Screen/DetailScreen';
 import { Text } from '../Text/Text';
-import { TrailMap } from '../TrailMap/TrailMap';
+import { CourseMap } from '../TrailMap/CourseMap';
 import { CheckpointList } from './CheckpointList';
 import { CourseHazards } from './CourseHazards';
 import { Provenance } from './Provenance';
@@ -35,8 +34,6 @@ function LoadedCourse({
     const { draftPlan } = useServices();
     const { data: mountain } = useMountainQuery(course.mountainId ?? skipToken);
     const [cursor, setCursor] = useState<Position | null>(null);
-    const bounds = useMemo(() => boundsOf(course.line), [course]);
-    const firstPaintDone = useDeferredValue(true, false);
     const plan = useAction(async () => {
         await draftPlan.begin(course);
         navigation.navigate('PlanEditor');
@@ -44,14 +41,7 @@ function LoadedCourse({
     return (
         <DetailScreen
             pinned
-            picture={
-                <TrailMap
-                    bounds={bounds}
-                    route={course}
-                    cursor={cursor}
-                    inset={{ bottom: space.l }}
-                />
-            }
+            picture={<CourseMap course={course} cursor={cursor} />}
             actions={
                 mountain && (
                     <IconButton
@@ -72,39 +62,35 @@ function LoadedCourse({
                 </Column>
                 <CourseTags course={course} />
                 <CourseFigures course={course} />
-                {firstPaintDone && (
-                    <>
-                        <ElevationProfile line={course.line} height={84} onCursor={setCursor} />
-                        {course.difficulty && (
-                            <Text type="small">{t(`climb.gradeMeaning.${course.difficulty}`)}</Text>
-                        )}
-                        <Provenance publisher={course.publisher} />
-                    </>
-                )}
-            </Card>
-            {firstPaintDone && (
-                <>
-                    <CourseHazards course={course} />
-                    {mountain && <MountainNotices mountain={mountain} />}
-                    <Button
-                        kind="outline"
-                        icon="call-split"
-                        title={t('climb.changeDescent')}
-                        onPress={() => navigation.navigate('ChangeDescent', { courseId, course })}
-                    />
-                    {changed && (
-                        <Button
-                            kind="plain"
-                            icon="undo"
-                            title={t('climb.originalDescent')}
-                            onPress={() => navigation.setParams({ changed: undefined })}
-                        />
+                <Deferred>
+                    <ElevationProfile line={course.line} height={84} onCursor={setCursor} />
+                    {course.difficulty && (
+                        <Text type="small">{t(`climb.gradeMeaning.${course.difficulty}`)}</Text>
                     )}
-                    <Card title={t('climb.checkpoints')}>
-                        <CheckpointList course={course} />
-                    </Card>
-                </>
-            )}
+                </Deferred>
+            </Card>
+            <Deferred>
+                <CourseHazards course={course} />
+                {mountain && <MountainNotices mountain={mountain} />}
+                <Button
+                    kind="outline"
+                    icon="call-split"
+                    title={t('climb.changeDescent')}
+                    onPress={() => navigation.navigate('ChangeDescent', { courseId, course })}
+                />
+                {changed && (
+                    <Button
+                        kind="plain"
+                        icon="undo"
+                        title={t('climb.originalDescent')}
+                        onPress={() => navigation.setParams({ changed: undefined })}
+                    />
+                )}
+                <Provenance publisher={course.publisher} />
+                <Card title={t('climb.checkpoints')}>
+                    <CheckpointList course={course} />
+                </Card>
+            </Deferred>
         </DetailScreen>
     );
 }

@@ -56,7 +56,6 @@ export function CourseList({ route, navigation }: ScreenProps<'CourseList'>) {
                 </>
             }
             data={sortCourses(shown, order)}
-            initialNumToRender={4}
             windowSize={7}
             renderItem={({ item }) => <CourseCard course={item} />}
             ListEmptyComponent={

@@ -1,17 +1,16 @@
 import { View, type ViewProps } from 'react-native';
-import { space } from '../../theme/tokens';
 import { useStyles } from '../../theme/useStyles';
-import { stylesheet } from './style';
+import { gapStyles, stylesheet } from './style';
 
 interface LayoutProps extends ViewProps {
-    gap?: keyof typeof space;
+    gap?: keyof typeof gapStyles;
     /** Takes the room that its siblings leave. */
     fill?: boolean;
 }
 
 export function Column({ gap, fill, style, ...props }: LayoutProps) {
     const styles = useStyles(stylesheet);
-    return <View style={[gap && { gap: space[gap] }, fill && styles.fill, style]} {...props} />;
+    return <View style={[gap && gapStyles[gap], fill && styles.fill, style]} {...props} />;
 }
 
 interface RowProps extends LayoutProps {

@@ -1,4 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
+
+export const gapStyles = StyleSheet.create({
+    xs: { gap: space.xs },
+    s: { gap: space.s },
+    m: { gap: space.m },
+    l: { gap: space.l },
+});
 
 export const stylesheet = () =>
     StyleSheet.create({

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Course } from '@yamashiori/core/course/model';
-import { boundsOf } from '@yamashiori/core/geo/bounds';
 import { isSaved } from '@yamashiori/core/plan/model';
-import { memo, useDeferredValue, useState, type PropsWithChildren } from 'react';
+import { memo, useState, type PropsWithChildren } from 'react';
 import { useTextScale, useWording } from '../../providers/WordingProvider';
 import { useDraftPlanQuery } from '../../store/planning.queries';
-import { space } from '../../theme/tokens';
 import { Card } from '../Card/Card';
+import { Deferred } from '../Layout/Deferred';
 import { MapCoverage } from '../Maps/MapCoverage';
 import { KeptPlans } from '../SavedPlans/KeptPlans';
 import { DetailScreen } from '../Screen/DetailScreen';
-import { TrailMap } from '../TrailMap/TrailMap';
+import { CourseMap } from '../TrailMap/CourseMap';
 import { DepartureCard } from './DepartureCard';
 import { EditedPlan, useEditedPlan } from './EditedPlan';
 import { EditorWarnings } from './EditorWarnings';
@@ -23,11 +22,6 @@ import { PlanMenu } from './PlanMenu';
 import { SavePlanSheet } from './SavePlanSheet';
 import { LARGE_TEXT_SCALE } from './style';
 
-// An edit never changes the course, so it never reaches the map.
-const RouteMap = memo(function RouteMap({ course }: { course: Course }) {
-    return <TrailMap bounds={boundsOf(course.line)} route={course} inset={{ bottom: space.l }} />;
-});
-
 function Overview({ children }: PropsWithChildren) {
     const { draft, timetable } = useEditedPlan();
     return (
@@ -38,8 +32,10 @@ function Overview({ children }: PropsWithChildren) {
                 days={timetable.days.length}
                 saved={isSaved(draft)}
             />
-            {children}
-            <DepartureCard departureAt={draft.departureAt} paceFactor={draft.paceFactor} />
+            <Deferred>
+                {children}
+                <DepartureCard departureAt={draft.departureAt} paceFactor={draft.paceFactor} />
+            </Deferred>
         </>
     );
 }
@@ -47,11 +43,10 @@ function Overview({ children }: PropsWithChildren) {
 const OpenPlan = memo(function OpenPlan({ course, unsaved }: { course: Course; unsaved: boolean }) {
     const navigation = useNavigation();
     const [saving, setSaving] = useState(false);
-    const firstPaintDone = useDeferredValue(true, false);
     const largeText = useTextScale() > LARGE_TEXT_SCALE;
     return (
         <DetailScreen
-            picture={<RouteMap course={course} />}
+            picture={<CourseMap course={course} />}
             actions={<PlanMenu unsaved={unsaved} />}
             footer={
                 <>
@@ -70,13 +65,11 @@ const OpenPlan = memo(function OpenPlan({ course, unsaved }: { course: Course; u
                 <EditorWarnings />
                 <MapCoverage course={course} only="lacking" />
             </Overview>
-            {firstPaintDone && (
-                <>
-                    <MapCoverage course={course} only="fine" />
-                    <PlanDays />
-                    <DocumentsCard />
-                </>
-            )}
+            <Deferred>
+                <MapCoverage course={course} only="fine" />
+                <PlanDays />
+                <DocumentsCard />
+            </Deferred>
             {saving && (
                 <SavePlanSheet
                     onClose={() => setSaving(false)}

@@ -1,10 +1,12 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme/tokens';
 import { useStyles } from '../../theme/useStyles';
+import { Deferred } from '../Layout/Deferred';
 import { Row } from '../Layout/Layout';
 import { BackButton } from './BackButton';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
 import { ScreenFrame } from './ScreenFrame';
 import { StatusBarBackdrop } from './StatusBarBackdrop';
 import { stylesheet } from './style';
@@ -35,13 +37,16 @@ export function DetailScreen({
     const [isScrolled, setIsScrolled] = useState(false);
     // Past this offset, content is clipped over a pinned picture, or passes under the top bar.
     const scrollThreshold = pinned ? 0 : pictureHeight - space.l - barHeight;
-    const framedPicture = <View style={{ height: pictureHeight }}>{picture}</View>;
+    const framedPicture = (
+        <View style={{ height: pictureHeight }}>
+            <Deferred>{picture}</Deferred>
+        </View>
+    );
     return (
         <ScreenFrame footer={footer}>
             {pinned && framedPicture}
             <ScrollView
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+                {...KEYBOARD_SCROLL_PROPS}
                 scrollEventThrottle={SCROLL_THROTTLE_MS}
                 onScroll={({ nativeEvent }) =>
                     setIsScrolled(nativeEvent.contentOffset.y > scrollThreshold)

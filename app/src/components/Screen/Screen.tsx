@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { FlatList, ScrollView, View, type FlatListProps } from 'react-native';
+import { ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../theme/tokens';
 import { useStyles } from '../../theme/useStyles';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { BackButton } from './BackButton';
+import { CardList } from './CardList';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
 import { ScreenFrame, useIsTab } from './ScreenFrame';
 import { stylesheet } from './style';
 
@@ -50,13 +52,32 @@ export function Screen({ title, actions, footer, children }: PropsWithChildren<S
         <ScreenFrame footer={footer}>
             <TopBar actions={actions} />
             <ScrollView
+                {...KEYBOARD_SCROLL_PROPS}
                 tabIndex={0}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
             >
                 <Title title={title} actions={actions} />
                 {children}
             </ScrollView>
+        </ScreenFrame>
+    );
+}
+
+/** A page whose title and `header` stay in view. `children` provide their own scrolling. */
+export function FixedHeaderScreen({
+    title,
+    header,
+    children,
+}: PropsWithChildren<{ title: string; header: ReactNode }>) {
+    const styles = useStyles(stylesheet);
+    return (
+        <ScreenFrame>
+            <TopBar />
+            <View style={styles.fixedHeader}>
+                <Title title={title} />
+                {header}
+            </View>
+            {children}
         </ScreenFrame>
     );
 }
@@ -75,10 +96,7 @@ export function ListScreen<Item>({
     return (
         <ScreenFrame footer={footer}>
             <TopBar actions={actions} />
-            <FlatList
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-                windowSize={5}
+            <CardList
                 ListHeaderComponent={
                     <View style={styles.listHeader}>
                         <Title title={title} actions={actions} />

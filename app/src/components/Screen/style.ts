@@ -17,6 +17,7 @@ export const stylesheet = (colors: Colors) =>
         content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.xxl },
         overPicture: { marginTop: -space.l },
         listHeader: { gap: space.m },
+        fixedHeader: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.m },
         tabTitle: { minHeight: size.square, marginTop: space.l },
         title: { flex: 1 },
         footer: {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { percentOf, sumTotals } from '@yamashiori/core/stats/totals';
+import { paceText } from '../../locales/describePlan';
 import { useWording } from '../../providers/WordingProvider';
 import type { StatsOverview } from '../../services/media/stats.service';
 import { usePersonalPaceQuery, useStatsQuery } from '../../store/stats.queries';
@@ -8,6 +9,7 @@ import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { EmptyState } from '../Feedback/EmptyState';
 import { Pending } from '../Feedback/Pending';
+import { Deferred } from '../Layout/Deferred';
 import { Row } from '../Layout/Layout';
 import { Screen } from '../Screen/Screen';
 import { Activity } from './Activity';
@@ -68,15 +70,17 @@ function Overview({ months, bests }: StatsOverview) {
                         <Tile
                             icon="speedometer"
                             label={t('achievements.stats.pace')}
-                            value={`×${pace.factor.toFixed(2)}`}
+                            value={`${paceText(pace.factor)}×`}
                             detail={t('achievements.stats.paceDetail', { count: pace.hikes })}
                         />
                     )}
                 </Row>
             )}
-            <Activity months={months} />
-            <Bests bests={bests} />
-            <ListCompletion />
+            <Deferred>
+                <Activity months={months} />
+                <Bests bests={bests} />
+                <ListCompletion />
+            </Deferred>
         </>
     );
 }

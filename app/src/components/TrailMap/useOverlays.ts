@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { MapOverlay } from '../../interfaces/maps/mapView';
 import { useTextScale, useWording } from '../../providers/WordingProvider';
 import type { Scenery } from '../../services/maps/scenery.service';
@@ -29,6 +29,8 @@ export function useOverlays(props: TrailMapProps, scenery: Scenery | undefined):
     const lettering = useMemo(() => ({ wording, textSize }), [wording, textSize]);
     // From afar, other summits would be taken for those of the list.
     const named = peaks && scenery && scenery.zoom < NAMES_AMONG_PEAKS_ZOOM ? undefined : scenery;
+    // The places overlay is the largest to serialize, so a changed route is drawn before it.
+    const deferredCheckpoints = useDeferredValue(checkpoints);
     return [
         useMemo(() => boxes && boxesOverlay(boxes), [boxes]),
         useMemo(() => scenery && trailsOverlay(scenery.trails, bold), [scenery, bold]),
@@ -37,8 +39,8 @@ export function useOverlays(props: TrailMapProps, scenery: Scenery | undefined):
         useMemo(() => line && stretches && routeHazardsOverlay(line, stretches), [line, stretches]),
         useMemo(() => track && trackOverlays(track), [track]),
         useMemo(
-            () => named && placesOverlay(named, checkpoints ?? [], bold, lettering),
-            [named, checkpoints, bold, lettering]
+            () => named && placesOverlay(named, deferredCheckpoints ?? [], bold, lettering),
+            [named, deferredCheckpoints, bold, lettering]
         ),
         useMemo(
             () => checkpoints && checkpointsOverlay(checkpoints, lettering),
