@@ -32,7 +32,7 @@ test('acceptance 12: buying Pro lifts the limits and enables the sync toggle', a
     await hiker.panel.getByLabel('Cloud refuses').uncheck();
     await hiker.tap('Sync now');
     await expect(hiker.text('Nothing waiting')).toBeVisible();
-    await expect(hiker.text(/Last synced Fri 1 Aug 05:0\d/)).toBeVisible();
+    await expect(hiker.text(/Last synced Fri\s1\sAug 05:0\d/)).toBeVisible();
 
     await hiker.openTab('Records');
     await expect(recordCards(hiker)).toHaveCount(4);

@@ -39,7 +39,7 @@ export const common = bilingual(
             hours: '{{hours}}\u00a0h',
             hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
         },
-        datePatterns: { full: 'ddd D MMM YYYY', day: 'ddd D MMM', month: 'MMMM YYYY' },
+        datePatterns: { full: 'ddd D MMM YYYY', day: 'ddd\u00a0D\u00a0MMM', month: 'MMMM YYYY' },
         places: {
             trailhead: 'Trailhead',
             parking: 'Car park',

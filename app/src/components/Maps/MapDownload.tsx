@@ -22,7 +22,7 @@ import { AreaProgress } from './AreaProgress';
 import { areaWords } from './areaWords';
 import { useDownload } from './useDownload';
 
-const PANEL_SIZE = { maxHeight: 240 };
+const PANEL_SIZE = { maxHeight: 320 };
 
 interface OffersProps {
     mountain: Mountain;

@@ -2,6 +2,7 @@ import { memo, type PropsWithChildren } from 'react';
 import { useColors, useStyles } from '../../theme/useStyles';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Column, Row } from '../Layout/Layout';
+import { useLargeText } from '../Records/useLargeText';
 import { Text } from '../Text/Text';
 import { stylesheet } from './style';
 
@@ -27,6 +28,7 @@ export const Notice = memo(function Notice({
     children,
 }: PropsWithChildren<NoticeProps>) {
     const styles = useStyles(stylesheet);
+    const isLargeText = useLargeText();
     const look = TONES[tone];
     return (
         <Column
@@ -35,7 +37,7 @@ export const Notice = memo(function Notice({
             style={[styles.notice, { backgroundColor: useColors()[look.ground] }]}
         >
             <Row gap="m" style={styles.top}>
-                <Icon name={icon ?? look.icon} color={look.ink} />
+                {!isLargeText && <Icon name={icon ?? look.icon} color={look.ink} />}
                 <Column fill>
                     {title !== undefined && (
                         <Text type="strong" color={look.ink}>

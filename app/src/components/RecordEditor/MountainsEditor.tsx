@@ -1,15 +1,46 @@
 import type { RecordMountain } from '@yamashiori/core/record/model';
 import { useState } from 'react';
 import { useWording } from '../../providers/WordingProvider';
-import { useStyles } from '../../theme/useStyles';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
 import { Card } from '../Card/Card';
 import { Column, Row } from '../Layout/Layout';
-import { useLargeText } from '../Records/useLargeText';
+import { Text } from '../Text/Text';
 import { Toggle } from '../Toggle/Toggle';
 import { MountainPicker } from './MountainPicker';
-import { stylesheet } from './style';
+
+interface MountainFieldsProps {
+    mountain: RecordMountain;
+    onChange(mountain: RecordMountain): void;
+    onRemove(): void;
+}
+
+function MountainFields({ mountain, onChange, onRemove }: MountainFieldsProps) {
+    const { t, names } = useWording();
+    const name = names.mountain(mountain);
+    const summitedTitle = t('logbook.editor.summited');
+    return (
+        <Column>
+            <Row>
+                <Column fill>
+                    <Text type="strong">{name}</Text>
+                </Column>
+                <IconButton
+                    plain
+                    icon="close"
+                    label={t('logbook.editor.remove', { name })}
+                    onPress={onRemove}
+                />
+            </Row>
+            <Toggle
+                title={summitedTitle}
+                label={`${name}: ${summitedTitle}`}
+                value={mountain.summited}
+                onChange={(summited) => onChange({ ...mountain, summited })}
+            />
+        </Column>
+    );
+}
 
 interface MountainsEditorProps {
     recordId: string | undefined;
@@ -18,39 +49,19 @@ interface MountainsEditorProps {
 }
 
 export function MountainsEditor({ recordId, mountains, onChange }: MountainsEditorProps) {
-    const { t, names } = useWording();
-    const styles = useStyles(stylesheet);
-    const isLarge = useLargeText();
+    const { t } = useWording();
     const [picking, setPicking] = useState(false);
     return (
         <Card title={t('logbook.detail.mountains')}>
             {mountains.map((mountain, index) => (
-                <Row key={index} wrap={isLarge} style={styles.mountain}>
-                    <Column fill={!isLarge} style={isLarge && styles.wholeLine}>
-                        <Toggle
-                            title={names.mountain(mountain)}
-                            detail={t(
-                                mountain.summited
-                                    ? 'logbook.editor.summited'
-                                    : 'logbook.detail.notSummited'
-                            )}
-                            value={mountain.summited}
-                            onChange={(summited) =>
-                                onChange(
-                                    mountains.map((one) =>
-                                        one === mountain ? { ...one, summited } : one
-                                    )
-                                )
-                            }
-                        />
-                    </Column>
-                    <IconButton
-                        plain
-                        icon="close"
-                        label={t('logbook.editor.remove', { name: names.mountain(mountain) })}
-                        onPress={() => onChange(mountains.filter((one) => one !== mountain))}
-                    />
-                </Row>
+                <MountainFields
+                    key={index}
+                    mountain={mountain}
+                    onChange={(changed) =>
+                        onChange(mountains.map((item) => (item === mountain ? changed : item)))
+                    }
+                    onRemove={() => onChange(mountains.filter((item) => item !== mountain))}
+                />
             ))}
             <Button
                 kind="outline"

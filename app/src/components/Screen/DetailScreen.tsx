@@ -5,6 +5,7 @@ import { size, space } from '../../theme/tokens';
 import { useStyles } from '../../theme/useStyles';
 import { Deferred } from '../Layout/Deferred';
 import { Row } from '../Layout/Layout';
+import { useLargeText } from '../Records/useLargeText';
 import { BackButton } from './BackButton';
 import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
 import { ScreenFrame } from './ScreenFrame';
@@ -21,6 +22,7 @@ interface DetailScreenProps {
 }
 
 const PICTURE_SHARE = 0.4;
+const LARGE_TEXT_PICTURE_SHARE = 0.3;
 const SCROLL_THROTTLE_MS = 32;
 
 export function DetailScreen({
@@ -32,7 +34,8 @@ export function DetailScreen({
 }: PropsWithChildren<DetailScreenProps>) {
     const styles = useStyles(stylesheet);
     const { top } = useSafeAreaInsets();
-    const pictureHeight = useSafeAreaFrame().height * PICTURE_SHARE;
+    const pictureShare = useLargeText() ? LARGE_TEXT_PICTURE_SHARE : PICTURE_SHARE;
+    const pictureHeight = useSafeAreaFrame().height * pictureShare;
     const barHeight = top + space.m + size.square + space.s;
     const [isScrolled, setIsScrolled] = useState(false);
     // Past this offset, content is clipped over a pinned picture, or passes under the top bar.

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme/tokens';
 
 export const stylesheet = () =>
     StyleSheet.create({
-        row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+        toggle: { justifyContent: 'center' },
         drawing: { pointerEvents: 'none' },
     });
