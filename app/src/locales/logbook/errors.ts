@@ -26,6 +26,8 @@ export const errors = bilingual(
             'Line {{line}} has accented letters or symbols in an encoding that cannot be read. Save the file as “CSV UTF-8”.',
         csvTooLong:
             'A logbook may have up to {{limit}} rows. If this is a track, head its columns “Latitude, Longitude”.',
+        csvSameDate:
+            'A logbook may have up to {{limit}} rows with the same date. If this is a track, head its columns “Latitude, Longitude”.',
         csvNoRows: 'There are no rows below the header.',
         csvQuote: 'Row {{row}}: a quotation mark (") is not closed, or has text right after it.',
         csvShifted:
@@ -63,6 +65,8 @@ export const errors = bilingual(
             '{{line}}行目のアクセント付き文字や記号の文字コードを読み取れません。「CSV UTF-8」で保存し直してください。',
         csvTooLong:
             '山行一覧は{{limit}}行までです。軌跡の場合は見出しを「緯度,経度」にしてください。',
+        csvSameDate:
+            '山行一覧で同じ日付の行は{{limit}}行までです。軌跡の場合は見出しを「緯度,経度」にしてください。',
         csvNoRows: '見出しの下にデータがありません。',
         csvQuote: '{{row}}行目：引用符（"）が閉じていないか、直後に文字があります。',
         csvShifted:

@@ -87,3 +87,8 @@ test('joins numbered mountain columns', async () => {
     const { hikes } = await readRows('日付,山名1,山名２,山名3', '2024/8/3,北岳,間ノ岳,');
     expect(hikes[0].written.text).toBe('北岳、間ノ岳');
 });
+
+test('rejects a sensor log without positions', async () => {
+    const rows = Array(601).fill('2024/8/3 6:30,1500');
+    await expect(readRows('Date,Altitude', ...rows)).rejects.toThrow(/csvSameDate.*"limit":600/);
+});

@@ -19,6 +19,8 @@ import { badCell, cellOf, refuseIfShifted, type Row, type Table } from './table'
 
 /** A hike every day for over fifty years. */
 const MOST_HIKES = 20_000;
+/** Duplicate detection compares every two hikes of a day. More rows than this are a sensor log. */
+const MAX_HIKES_PER_DAY = 600;
 const SUM_OR_COMMENT = /^((grand |sub)?totals?|sum|average|[合小総累]?計|平均):?$|^(# |※|\/\/)/i;
 const TICK = /^([○◯〇◎●✓✔✅☑]|([1y]|yes|true|済み?|登頂)$)/i;
 const IN_DAYS = /[泊日]|day/i;
@@ -107,6 +109,17 @@ function rowReader(table: Table, dateColumn: Column, dates: DateReader) {
     };
 }
 
+function rejectSensorLog(hikes: FoundHike[]): void {
+    const countsByDate = new Map<string | undefined, number>();
+    for (const { facts } of hikes) {
+        const count = (countsByDate.get(facts.date) ?? 0) + 1;
+        if (count > MAX_HIKES_PER_DAY) {
+            throw new Refusal('logbook.errors.csvSameDate', { limit: MAX_HIKES_PER_DAY });
+        }
+        countsByDate.set(facts.date, count);
+    }
+}
+
 /** A table with a row for each hike. */
 export async function readLogbook(
     table: Table,
@@ -144,5 +157,6 @@ export async function readLogbook(
             file.problems.push(problem);
         }
     }
+    rejectSensorLog(file.hikes);
     return file;
 }
