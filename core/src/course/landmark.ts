@@ -12,6 +12,7 @@ export interface Landmark {
     eleM?: number;
     placeId?: string;
     mountainId?: string;
+    onPublicRoad?: boolean;
     /** How near the line has to come. */
     radiusM: number;
     /** Listed however close to its neighbours it is. */
@@ -23,10 +24,10 @@ const PLACE_RADIUS_M = 50;
 const HUT_RADIUS_M = 100;
 const SUMMIT_RADIUS_M = 75;
 
-export function landmarkOfPlace({ id, name, kind, lat, lon }: Place): Landmark {
+export function landmarkOfPlace({ id, name, kind, lat, lon, onPublicRoad }: Place): Landmark {
     const isHut = kind === 'hut';
     const radiusM = isHut ? HUT_RADIUS_M : PLACE_RADIUS_M;
-    return { placeId: id, name, kind, lat, lon, radiusM, essential: isHut };
+    return { placeId: id, name, kind, lat, lon, onPublicRoad, radiusM, essential: isHut };
 }
 
 export function landmarkOfMountain(mountain: Mountain): Landmark {

@@ -89,11 +89,12 @@ export function outlookOf(route: GuidedRoute, state: Guidance, now: number) {
     const atM = hasArrived(route, state) ? lengthM : state.progress.atM;
     const nextIndex = nextCheckpointIndex(route, state);
     const expected = expectedTimes(route, state, now);
+    const hasSetOff = state.progress.weighedAt !== null || Object.keys(state.reached).length > 0;
     const stops = plan.course.checkpoints.map((checkpoint, i) => ({
         checkpoint,
         plannedAt: plan.schedule[checkpoint.id]?.at ?? null,
         reachedAt: state.reached[checkpoint.id] ? state.reached[checkpoint.id].at : null,
-        expectedAt: i < nextIndex ? null : expected[i],
+        expectedAt: i < nextIndex && hasSetOff ? null : expected[i],
         aheadM: Math.max(0, checkpointsM[i] - atM),
     }));
     const vertex = indexAtOrBefore(alongM, atM);

@@ -1,8 +1,9 @@
 import type { Mountain, TrailSegment } from '../catalog/model';
 import type { Course } from '../course/model';
 import { boundsOf, containsPoint, padBounds } from '../geo/bounds';
-import { cumulativeM, positionAlong, projectOnLine } from '../geo/line';
+import { cumulativeM, interpolate, positionAlong, projectOnLine } from '../geo/line';
 import { bearingDeg, lngLatOf, type LngLat, type Position } from '../geo/point';
+import { createSnapper, type Snapper } from '../network/snap';
 import { snowSeasonAt, type Season } from './seasons';
 
 /** A route that comes this near the top of an active volcano is on it. */
@@ -33,8 +34,12 @@ export interface RouteHazards {
     fujiSeason: Season | null;
 }
 
-/** One trail of each hazard that the line follows. */
-function followedBy(line: readonly Position[], trails: readonly TrailSegment[]): TrailSegment[] {
+/** One trail of each hazard that the line follows more closely than any of the `safeTrails`. */
+function followedBy(
+    line: readonly Position[],
+    trails: readonly TrailSegment[],
+    safeTrails: Snapper
+): TrailSegment[] {
     const reach = padBounds(boundsOf(line), BESIDE_M);
     const besideM = new Map<string | null, number>();
     return trails.filter((trail) => {
@@ -47,10 +52,14 @@ function followedBy(line: readonly Position[], trails: readonly TrailSegment[]):
         for (let atM = stepM / 2; atM < lengthM; atM += stepM) {
             const point = positionAlong(trail.line, alongM, atM);
             if (!containsPoint(reach, point)) continue;
-            const { distanceM } = projectOnLine(line, point);
-            if (distanceM <= BESIDE_M) nearM += stepM;
-            // No point before that can be beside the line.
-            else atM += Math.floor((distanceM - BESIDE_M) / stepM) * stepM;
+            const { index, fraction, distanceM } = projectOnLine(line, point);
+            if (distanceM > BESIDE_M) {
+                // No point before that can be beside the line.
+                atM += Math.floor((distanceM - BESIDE_M) / stepM) * stepM;
+                continue;
+            }
+            const onLine = interpolate(line[index], line[index + 1], fraction);
+            if (!safeTrails.nearest(onLine, distanceM, () => true)) nearM += stepM;
         }
         // The mouths of several side trails must not add up to a stretch.
         if (nearM < Math.min(lengthM - stepM / 2, JUNCTION_M)) return false;
@@ -61,9 +70,12 @@ function followedBy(line: readonly Position[], trails: readonly TrailSegment[]):
 
 function stretchNames(course: Course, trails: readonly TrailSegment[], flag: 'closed' | 'expert') {
     const flagged = trails.filter((trail) => trail[flag]);
+    const safeTrails = createSnapper(
+        flagged.length > 0 ? trails.filter((trail) => !trail[flag]) : []
+    );
     const found = [
         ...course.stretches.filter((stretch) => stretch[flag]),
-        ...followedBy(course.line, flagged),
+        ...followedBy(course.line, flagged, safeTrails),
     ];
     if (found.length === 0) return null;
     return [...new Set(found.flatMap(({ hazardName }) => hazardName ?? []))];

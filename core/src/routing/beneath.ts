@@ -3,7 +3,7 @@ import { cumulativeM, interpolate } from '../geo/line';
 import { distanceM, type Position } from '../geo/point';
 import type { Snap } from '../network/snap';
 import type { Area } from './area';
-import { ON_TRAIL_M } from './ways';
+import { DOUBT_M, ON_TRAIL_M } from './ways';
 
 /** Short enough that no step jumps over a hazard, or over a hill whose height is wanted. */
 const LONGEST_STEP_M = 40;
@@ -25,8 +25,12 @@ function withShortSteps(line: readonly Position[]): Position[] {
     return dense;
 }
 
+/** A point that may be on either of two trails is on the ordinary one. */
 function trailUnder(area: Area, point: Position): Snap | null {
-    const snap = area.snapper.nearest(point, NEAR_HAZARD_M, () => true);
+    const snaps = area.snapper.within(point, NEAR_HAZARD_M, () => true);
+    const maxDistanceM = Math.min(ON_TRAIL_M, (snaps[0]?.distanceM ?? 0) + DOUBT_M);
+    const snap =
+        snaps.find((each) => each.distanceM <= maxDistanceM && !isHazard(each)) ?? snaps[0];
     return snap && (snap.distanceM <= ON_TRAIL_M || isHazard(snap)) ? snap : null;
 }
 

@@ -64,6 +64,7 @@ export function descentsOf(
     const timed = exitsOf(area, usualIds)
         .filter(({ landmark }) => containsPoint(box, lngLatOf(landmark)))
         .filter((exit) => exit.landmark.name !== null && exit.aboveValleyM <= MAX_ABOVE_VALLEY_M)
+        .filter(({ usual, spot }) => usual || (spot.position[2] ?? 0) < (top.eleM ?? Infinity))
         .map((exit) => ({ ...exit, minutes: reach.minutes(exit.spot) || Infinity }))
         .sort((a, b) => a.minutes - b.minutes);
     const last = course.line.length - 1;

@@ -32,7 +32,7 @@ test("the hiker's own trailhead is trusted", () => {
 });
 
 /** A place of `kind` is half an hour from the top, and a bus stop is three hours the other way. */
-function findExitName(kind, { usualIds = [], clock = '12:00', hasBus = true } = {}) {
+function findExitName(kind, { usualIds = [], ownIds = [], clock = '12:00', hasBus = true } = {}) {
     const { trail, place } = ground({
         top: [0, 0, 700],
         near: [1500, 0, 500],
@@ -43,7 +43,7 @@ function findExitName(kind, { usualIds = [], clock = '12:00', hasBus = true } = 
     const area = createArea(trails, places, []);
     const reach = area.router().reachFrom({ segment: trails[0], at: 0 }, Infinity);
     const departureAt = Date.parse(`2025-08-01T${clock}:00+09:00`);
-    return bestWayOut(reach, exitsOf(area, usualIds), departureAt)?.landmark.name;
+    return bestWayOut(reach, exitsOf(area, usualIds, ownIds), departureAt)?.landmark.name;
 }
 
 test.each(['trailhead', 'ropeway'])('an unconfirmed %s loses to a distant bus stop', (kind) => {
@@ -52,6 +52,11 @@ test.each(['trailhead', 'ropeway'])('an unconfirmed %s loses to a distant bus st
 
 test.each(['trailhead', 'ropeway'])('a standard course confirms its %s', (kind) => {
     expect(findExitName(kind, { usualIds: ['near'] })).toBe('near');
+});
+
+test('a hut is an exit only for a hiker whose own route ends there', () => {
+    expect(findExitName('hut', { usualIds: ['near'] })).toBe('village');
+    expect(findExitName('hut', { ownIds: ['near'] })).toBe('near');
 });
 
 test('an unconfirmed trailhead is the exit if there is no other', () => {

@@ -44,6 +44,8 @@ const DESCENT_MIN_PER_M = 0.4;
  * end lies, the longer the gated road below it may be.
  */
 const UNCONFIRMED_PENALTY = { minutes: 120, minutesPerHeightM: 0.25 };
+/** A taxi or an ambulance can reach a public road, but has to be called. */
+const PUBLIC_ROAD_PENALTY_MIN = 90;
 /** A place that can be named to a taxi or the police is worth a few more steps. */
 const UNNAMED_PENALTY_MIN = 5;
 /** A hiker who arrives outside these hours, Japan time, would wait for the ropeway overnight. */
@@ -51,7 +53,10 @@ const ROPEWAY_HOURS = { from: 5, until: 17 };
 
 const isRoad = ({ kind }: TrailSegment) => kind === 'paved' || kind === 'forest_road';
 
-export function exitsOf(area: Area, usualIds: readonly (string | null)[] = []): Exit[] {
+type PlaceIds = readonly (string | null)[];
+
+/** `ownIds` are the ends of the hiker's own route, which may be huts or junctions. */
+export function exitsOf(area: Area, usualIds: PlaceIds = [], ownIds: PlaceIds = []): Exit[] {
     const listLandmarks = (...kinds: CheckpointKind[]) =>
         area.landmarks.filter(({ kind }) => kinds.includes(kind));
     const transport = listLandmarks(...GROUND_TRANSPORT);
@@ -59,17 +64,22 @@ export function exitsOf(area: Area, usualIds: readonly (string | null)[] = []): 
     const hutsNear = pointFinder(listLandmarks('hut').map(lngLatOf));
     const transportNear = pointFinder(transport.map(lngLatOf));
     const ropewaysNear = pointFinder(ropeways.map(lngLatOf));
-    return [...listLandmarks('trailhead'), ...ropeways, ...transport].flatMap((landmark) => {
+    const isOwn = ({ placeId }: Landmark) => ownIds.some((id) => id === placeId);
+    const trailheads = area.landmarks.filter(
+        (landmark) => landmark.kind === 'trailhead' || isOwn(landmark)
+    );
+    return [...trailheads, ...ropeways, ...transport].flatMap((landmark) => {
         const point = lngLatOf(landmark);
         const [spot] = footingsAt(area, point, EXIT_RADIUS_M);
         if (!spot) return [];
-        const usual = usualIds.some((id) => id === landmark.placeId);
+        const usual = isOwn(landmark) || usualIds.some((id) => id === landmark.placeId);
         const hasTransport = transportNear(point, SERVED_WITHIN_M).length > 0;
         const needsRopeway = !hasTransport && ropewaysNear(point, SERVED_WITHIN_M).length > 0;
         const hasHut = hutsNear(spot.position, BESIDE_M).length > 0;
         const exit = { landmark, spot, usual, needsRopeway, hasHut, served: true, aboveValleyM: 0 };
         if (hasTransport || needsRopeway) return exit;
-        const roadless = !area.snapper.nearest(spot.position, BESIDE_M, isRoad);
+        const roadless =
+            !landmark.onPublicRoad && !area.snapper.nearest(spot.position, BESIDE_M, isRoad);
         const valleyM = VALLEY_M[Number(hasHut) + Number(roadless)];
         const aboveValleyM = Math.max((spot.position[2] ?? 0) - valleyM, 0);
         if (usual && !(hasHut && roadless && aboveValleyM > 0)) return exit;
@@ -87,13 +97,11 @@ function isConfirmed(exit: Exit, arrivalAt: number | null): boolean {
 }
 
 function getPenaltyMinutes(exit: Exit, arrivalAt: number | null): number {
+    if (isConfirmed(exit, arrivalAt)) return exit.landmark.name === null ? UNNAMED_PENALTY_MIN : 0;
+    if (exit.landmark.onPublicRoad) return PUBLIC_ROAD_PENALTY_MIN;
     const { minutes, minutesPerHeightM } = UNCONFIRMED_PENALTY;
     const heightM = exit.spot.position[2] ?? 0;
-    return (
-        (isConfirmed(exit, arrivalAt) ? 0 : minutes + minutesPerHeightM * heightM) +
-        (exit.landmark.name === null ? UNNAMED_PENALTY_MIN : 0) +
-        exit.aboveValleyM * DESCENT_MIN_PER_M
-    );
+    return minutes + minutesPerHeightM * heightM + DESCENT_MIN_PER_M * exit.aboveValleyM;
 }
 
 /**

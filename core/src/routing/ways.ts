@@ -13,7 +13,7 @@ export const ON_TRAIL_M = 40;
 /** Further than this from any trail, a hiker is on open ground. */
 export const NEAR_TRAIL_M = 200;
 /** Two trails whose distances differ by less than this cannot be told apart by a position. */
-const DOUBT_M = 15;
+export const DOUBT_M = 15;
 
 /** The open trails that a point may be on, likeliest first. In doubt, it is not on expert ground. */
 export function footingsAt(area: Area, point: LngLat, radiusM: number, doubtM = DOUBT_M): Snap[] {

@@ -37,6 +37,7 @@ export function ChangeDescent({ route, navigation }: ScreenProps<'ChangeDescent'
             : course;
         return { route: whole, bounds: boundsOf(whole.line), passed: chosen ? [present.line] : [] };
     }, [course, top, present, chosen]);
+    const topName = top.name === course.title ? names.courseTitle(course) : names.place(top);
 
     function confirm() {
         if (chosen) navigation.popTo('CourseDetail', { courseId, changed: preview.route });
@@ -70,7 +71,7 @@ export function ChangeDescent({ route, navigation }: ScreenProps<'ChangeDescent'
             <Card style={styles.heading}>
                 <Text type="section">{t('trails.descent.title')}</Text>
                 <Text type="small" color="muted">
-                    {t('trails.descent.from', { top: names.place(top) })}
+                    {t('trails.descent.from', { top: topName })}
                 </Text>
             </Card>
             <Column gap="s" role="radiogroup" aria-label={t('trails.descent.title')}>

@@ -9,10 +9,16 @@ import { useAction } from '../Feedback/useAction';
 import { accessNeeds } from '../Hike/accessNeeds';
 import { AllowButton } from '../Hike/AllowButton';
 import { useSensor } from '../Hike/useSensor';
+import { Row } from '../Layout/Layout';
 import { Notice } from '../Notice/Notice';
 import { Screen } from '../Screen/Screen';
 import { Text } from '../Text/Text';
 import { PositionCard } from './PositionCard';
+
+const EMERGENCY_NUMBERS = [
+    ['110', 'police'],
+    ['119', 'ambulance'],
+] as const;
 
 export function Emergency() {
     const { t } = useWording();
@@ -22,7 +28,23 @@ export function Emergency() {
     const fix = useSensor(useServices().adapters.positions.watch) ?? lastOfHike;
     const call = useAction((number: string) => Linking.openURL(`tel:${number}`));
     return (
-        <Screen title={t('hike.emergency.title')}>
+        <Screen
+            title={t('hike.emergency.title')}
+            footer={
+                <Row>
+                    {EMERGENCY_NUMBERS.map(([number, service]) => (
+                        <Button
+                            key={number}
+                            gloved
+                            grow
+                            title={t(`hike.emergency.${service}Short`)}
+                            label={t(`hike.emergency.${service}`)}
+                            onPress={() => call.run(number)}
+                        />
+                    ))}
+                </Row>
+            }
+        >
             {location?.lack && (
                 <Notice
                     tone="danger"
@@ -39,18 +61,6 @@ export function Emergency() {
                     <Pending />
                 </Card>
             )}
-            <Button
-                gloved
-                icon="phone"
-                title={t('hike.emergency.police')}
-                onPress={() => call.run('110')}
-            />
-            <Button
-                gloved
-                icon="phone"
-                title={t('hike.emergency.ambulance')}
-                onPress={() => call.run('119')}
-            />
             <Notice message={t('hike.emergency.advice')} />
         </Screen>
     );

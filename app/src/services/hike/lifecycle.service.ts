@@ -1,4 +1,5 @@
 import { endPause } from '@yamashiori/core/guidance/commands';
+import { createInitialGuidance } from '@yamashiori/core/guidance/endpoints';
 import { hikePlanOf } from '@yamashiori/core/guidance/plan';
 import { walkedTrack } from '@yamashiori/core/guidance/walkedTrack';
 import type { Itinerary } from '@yamashiori/core/plan/model';
@@ -53,7 +54,13 @@ export function createLifecycleService(
         await session.begin(
             { id: ids.uuid(), startedAt, planId, name },
             itinerary && { ...hikePlanOf(itinerary, startedAt), sideTrips },
-            { ...FRESH_HIKE_STATE, goalIds: course ? mountainIdsOf(course) : [] }
+            {
+                ...FRESH_HIKE_STATE,
+                ...(course && {
+                    goalIds: mountainIdsOf(course),
+                    guidance: createInitialGuidance(course, startedAt),
+                }),
+            }
         );
         await engage();
     }

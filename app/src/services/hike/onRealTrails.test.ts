@@ -74,6 +74,23 @@ test('the way back is found at the first fix after a gap', async () => {
     expect(distanceM(line[line.length - 1], course.line[0])).toBeLessThan(30);
 });
 
+test('the way back on 富士山 does not retrace a one-way trail', async () => {
+    const { services, hike, start, walker, course } = await usualCourseUp('富士山');
+    await start(course);
+    await walker.advance((course.courseTimeMin - 100) * MINUTE_MS);
+    expect(await hike.goBack('walked')).toEqual({ isDiverted: true });
+    const { line } = (await hike.view()).route.course;
+    expect(await services.routing.opposesOneWayTrail(line)).toBe(false);
+    expect(distanceM(line[line.length - 1], course.line[0])).toBeLessThan(30);
+});
+
+test('a route with a one-way trail cannot be reversed', async () => {
+    const { hike, start, walk, course } = await usualCourseUp('富士山');
+    await start(course);
+    await walk(...along([...course.line].reverse()).slice(0, 300));
+    await expect(hike.reverseRoute()).rejects.toMatchObject({ key: 'hike.errors.oneWay' });
+});
+
 test('Add This Trail leads from another trail to the next checkpoint, which keeps its time', async () => {
     const { services, hike, start, walker, visit, course } = await usualCourseUp('高尾山');
     await start(course);

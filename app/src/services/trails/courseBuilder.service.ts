@@ -91,7 +91,11 @@ export function createCourseBuilderService({ catalog, adapters }: Base, areas: A
                 start: stops[0].landmark ?? undefined,
                 end: stops[stops.length - 1].landmark ?? undefined,
             });
-            return withMainMountain(catalog, course);
+            return withMainMountain(
+                catalog,
+                course,
+                chosen.flatMap(({ mountainId }) => mountainId ?? [])
+            );
         },
     };
 }

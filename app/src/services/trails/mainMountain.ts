@@ -1,10 +1,16 @@
 import type { Course } from '@yamashiori/core/course/model';
 import type { Catalog } from '../../storage/catalog/catalog';
 
-/** Files a hiker's own course under the best known mountain that it climbs, if any. */
-export async function withMainMountain(catalog: Catalog, course: Course): Promise<Course> {
+/** Files a course under the best known of the `chosenIds` or, with none, of all that it climbs. */
+export async function withMainMountain(
+    catalog: Catalog,
+    course: Course,
+    chosenIds: readonly string[] = []
+): Promise<Course> {
     const climbed = await catalog.mountains(
-        course.checkpoints.flatMap((stop) => stop.mountainId ?? [])
+        chosenIds.length > 0
+            ? chosenIds
+            : course.checkpoints.flatMap((stop) => stop.mountainId ?? [])
     );
     const [main] = climbed.sort((a, b) => b.fame - a.fame || b.elevationM - a.elevationM);
     if (!main) return course;

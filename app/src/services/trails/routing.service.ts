@@ -1,3 +1,4 @@
+import type { PlaceKind } from '@yamashiori/core/catalog/model';
 import { courseOfDrawing } from '@yamashiori/core/course/gpx/course';
 import { lineToFollow } from '@yamashiori/core/course/gpx/line';
 import { bareLandmark } from '@yamashiori/core/course/landmark';
@@ -29,6 +30,9 @@ import { searchWidening } from './widening';
 const ESCAPE_REACH_M = 8000;
 /** Near a town, where trails are slowest to load, this much ground already fills the list. */
 const PLENTY = { reachM: 5000, descents: 10 };
+
+/** Beside any other place, the recording may have been started in mid-hike. */
+const START_KINDS: readonly PlaceKind[] = ['trailhead', 'ropeway', 'hut'];
 
 const getTrailheadIds = (course: CourseSummary) => [course.startTrailheadId, course.endTrailheadId];
 
@@ -97,11 +101,11 @@ export function createRoutingService({ catalog, adapters: { clock, ids } }: Base
                 ? await catalog.placesIn(boundsAround(origin, SERVED_WITHIN_M))
                 : [];
             const ownIds = [
-                ...atOrigin.map(({ id }) => id),
+                ...atOrigin.filter(({ kind }) => START_KINDS.includes(kind)).map(({ id }) => id),
                 ...(planned ? getTrailheadIds(planned) : []),
             ];
             const way = await searchWidening(loadRetreatArea, [from], async (area) => {
-                const exits = exitsOf(area, [...ownIds, ...(await findStandardTrailheadIds(area))]);
+                const exits = exitsOf(area, await findStandardTrailheadIds(area), ownIds);
                 for (const start of footingsAt(area, from, NEAR_TRAIL_M)) {
                     const found = withinReason(area, [start], (router) =>
                         bestWayOut(router.reachFrom(start, Infinity), exits, clock.now())

@@ -1,6 +1,7 @@
 import type { Course } from '@yamashiori/core/course/model';
 import { boundsAround } from '@yamashiori/core/geo/bounds';
 import { lngLatOf, offsetBy } from '@yamashiori/core/geo/point';
+import { along, withNoise } from '@yamashiori/core/guidance/testing/walks';
 import { BLANK_SKETCH, retrace } from '@yamashiori/core/routing/sketch';
 import { launch } from '../../../../dev/node/simulatedPhone';
 import type { Services } from '../createServices';
@@ -20,6 +21,13 @@ async function sketchThrough(first: string, ...others: string[]) {
 
 const courseThrough = async (first: string, ...others: string[]) =>
     (await services.courseBuilder.courseOf(await sketchThrough(first, ...others)))!;
+
+async function findFirstCourse(mountainName: string) {
+    const [mountain] = await services.catalog.searchMountains(mountainName, 1);
+    const [{ id }] = await services.catalog.coursesOf(mountain.id);
+    return (await services.catalog.course(id))!;
+}
+
 const namesOn = (course: Course) => course.checkpoints.map(({ name }) => name).join(' ');
 
 test('上高地 to 槍ヶ岳 goes up 槍沢, and can come down to 新穂高', async () => {
@@ -107,6 +115,30 @@ test('the way back up 富士山 keeps off its one-way descent trail', async () =
     const { ways } = await courseBuilder.goBack(down);
     expect(ways[1].filter(({ segment, from, to }) => segment.oneWay && from > to)).toEqual([]);
     expect(ways[1].some(({ segment }) => segment.oneWay)).toBe(true);
+});
+
+test('a built course is named after the chosen summit, not a better known one on the way', async () => {
+    const course = await courseThrough('池山林道終点', '南駒ヶ岳');
+    expect(namesOn(course)).toContain('空木岳');
+    expect(course.title).toBe('南駒ヶ岳');
+});
+
+test('no descent ends above the summit', async () => {
+    const descents = await services.routing.descents(await findFirstCourse('乾徳山'));
+    expect(descents.map(({ endName }) => endName)).not.toContain('大弛峠');
+});
+
+describe('the bulldozer tracks beside the Yoshida route', () => {
+    test('give its course no closure warning', async () => {
+        const { closed } = await services.planChecks.hazards(await findFirstCourse('富士山'));
+        expect(closed).toBeNull();
+    });
+
+    test('give a recording of it no closure warning', async () => {
+        const { line } = await findFirstCourse('富士山');
+        const recorded = await services.routing.alongLine(withNoise(along(line), 4, 1));
+        expect((await services.planChecks.hazards(recorded)).closed).toBeNull();
+    });
 });
 
 test('another start keeps the stops after it', async () => {
