@@ -21,6 +21,7 @@ test('a hiker enters a hike by hand, corrects it, looks up its courses and delet
     await hiker.tap('Cancel');
     await hiker.tap('Save');
     await expect(hiker.field('Distance 6.5 km')).toBeVisible();
+    expect(await hiker.text(/^Not saved yet/).count()).toBe(0);
 
     await hiker.tap('Edit');
     await hiker.toggle(/^Tanigawa/).click();

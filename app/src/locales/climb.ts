@@ -57,6 +57,8 @@ export const climb = bilingual(
         originalDescent: 'Original descent',
         plan: 'Plan with this course',
         published: 'Time and grade: {{publisher}}. Distance and ascent are measured on our map.',
+        constantMeaning:
+            'The constant measures effort: about 20 is an ordinary day, and over 40 usually takes two.',
         estimated: 'Time, distance and ascent are our estimates, for summer and without rests.',
         dataAge: 'Trails from {{from}} to {{to}}; closures as of {{closures}}.',
     },
@@ -109,6 +111,8 @@ export const climb = bilingual(
         plan: 'このコースで計画する',
         published:
             'コースタイムと難易度は{{publisher}}、距離とのぼりは本アプリのルートによります。',
+        constantMeaning:
+            'コース定数は体力の目安です。20前後が一般的な日帰り、40を超えると宿泊向きです。',
         estimated: 'コースタイム（夏山・休憩なし）、距離、のぼりは本アプリの推定です。',
         dataAge: '登山道は{{from}}〜{{to}}年、通行規制は{{closures}}時点の情報です。',
     }

@@ -9,6 +9,8 @@ export function Provenance({ publisher }: { publisher: string | null }) {
     const year = (month: string) => month.slice(0, 4);
     return (
         <Text type="label" color="muted">
+            {t('climb.constantMeaning')}
+            {'\n'}
             {publisher
                 ? t('climb.published', { publisher: names.prefecture(publisher) })
                 : t('climb.estimated')}

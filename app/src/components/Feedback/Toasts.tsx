@@ -16,6 +16,8 @@ export function showToast(message: string, type: 'success' | 'error' = 'success'
     AccessibilityInfo.announceForAccessibility(message);
 }
 
+export const hideToast = () => Toast.hide();
+
 function ToastBody({ type, text1, isVisible }: ToastConfigParams<unknown>) {
     const styles = useStyles(stylesheet);
     if (!isVisible || !text1) return null;

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useWording } from '../../providers/WordingProvider';
-import { showToast } from './Toasts';
+import { hideToast, showToast } from './Toasts';
 
 /**
  * Runs what a button does, once at a time, and never lets it fail unseen. The failure is a toast,
@@ -12,6 +12,7 @@ export function useAction<Args extends unknown[]>(
 ) {
     const { explain } = useWording();
     const running = useRef(false);
+    const hasErrorToast = useRef(false);
     const [busy, setBusy] = useState(false);
     const [failure, setFailure] = useState<string | null>(null);
 
@@ -20,9 +21,13 @@ export function useAction<Args extends unknown[]>(
         running.current = true;
         setBusy(true);
         setFailure(null);
+        // The toast of the previous failure must not outlast a retry that succeeds.
+        if (hasErrorToast.current) hideToast();
+        hasErrorToast.current = false;
         try {
             await work(...args);
         } catch (error) {
+            hasErrorToast.current = !inline;
             if (inline) setFailure(explain(error));
             else showToast(explain(error), 'error');
         } finally {

@@ -1,11 +1,13 @@
 import type { Passage } from '@yamashiori/core/record/model';
 import { MINUTE_MS } from '@yamashiori/core/time/japanTime';
+import { Fragment } from 'react';
 import { useWording, useTextScale } from '../../providers/WordingProvider';
 import { useStyles } from '../../theme/useStyles';
 import { Card } from '../Card/Card';
 import { Column, Row } from '../Layout/Layout';
 import { useLargeText } from '../Records/useLargeText';
 import { Text } from '../Text/Text';
+import { findDayHeadings } from './dayHeadings';
 import { stylesheet } from './style';
 
 const CLOCK_WIDTH = 46;
@@ -63,7 +65,8 @@ function PassageRow({ passage, clockWidth }: { passage: Passage; clockWidth: num
 }
 
 export function PassagesCard({ passages }: { passages: Passage[] }) {
-    const { t } = useWording();
+    const { t, format } = useWording();
+    const dayHeadings = findDayHeadings(passages);
     const styles = useStyles(stylesheet);
     const clockWidth = CLOCK_WIDTH * useTextScale();
     return (
@@ -83,7 +86,14 @@ export function PassagesCard({ passages }: { passages: Passage[] }) {
                     ))}
                 </Row>
                 {passages.map((passage, index) => (
-                    <PassageRow key={index} passage={passage} clockWidth={clockWidth} />
+                    <Fragment key={index}>
+                        {dayHeadings[index] !== null && (
+                            <Text type="strong" color="heading">
+                                {format.day(dayHeadings[index])}
+                            </Text>
+                        )}
+                        <PassageRow passage={passage} clockWidth={clockWidth} />
+                    </Fragment>
                 ))}
             </Column>
         </Card>

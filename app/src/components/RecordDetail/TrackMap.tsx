@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme/tokens';
 import { TrailMap } from '../TrailMap/TrailMap';
 
-const LEAST_RADIUS_M = 400;
+const MIN_RADIUS_M = 400;
+const SINGLE_POINT_RADIUS_M = 2000;
 
 interface TrackMapProps {
     whole: LngLat[][];
@@ -22,7 +23,8 @@ export function TrackMap({ whole, kept, cursor }: TrackMapProps) {
     const inset = useMemo(() => ({ top, bottom: space.l }), [top]);
     const bounds = useMemo(() => {
         const points = whole.flat();
-        return joinBounds(boundsOf(points), boundsAround(points[0], LEAST_RADIUS_M));
+        const radiusM = points.length === 1 ? SINGLE_POINT_RADIUS_M : MIN_RADIUS_M;
+        return joinBounds(boundsOf(points), boundsAround(points[0], radiusM));
     }, [whole]);
     const passed = useMemo(() => drawable(whole), [whole]);
     const track = useMemo(() => drawable(kept), [kept]);

@@ -1,6 +1,7 @@
 import { UNKNOWN_FACTS } from '@yamashiori/core/record/facts';
 import { formOf, readForm, type RecordForm } from '@yamashiori/core/record/form';
 import type { HikeRecord } from '@yamashiori/core/record/model';
+import { Refusal } from '@yamashiori/core/refusal';
 import { japanDate } from '@yamashiori/core/time/japanTime';
 import { useState, useEffect } from 'react';
 import { useServices } from '../../providers/ServicesProvider';
@@ -10,7 +11,6 @@ import { useAppDispatch } from '../../store/app.store';
 import { upgradeOffered } from '../../store/upgrade.reducer';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
-import { showToast } from '../Feedback/Toasts';
 import { useAction } from '../Feedback/useAction';
 import { DateTimeField } from '../Field/DateTimeField';
 import { TextField } from '../Field/TextField';
@@ -45,7 +45,7 @@ function Editor({ record, isMeasured, navigation }: EditorProps) {
     const save = useAction(async () => {
         setTried(true);
         if (isUnnamed || Object.keys(errors).length > 0) {
-            return showToast(t('logbook.editor.notSaved'), 'error');
+            throw new Refusal('logbook.editor.notSaved');
         }
         const saved = await (record
             ? recordEdits.edit(record, change)

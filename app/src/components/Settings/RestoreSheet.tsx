@@ -7,6 +7,7 @@ import { COMMITTED_AT } from '../../services/safekeeping/restore.service';
 import { Button } from '../Button/Button';
 import { Notice } from '../Notice/Notice';
 import { Sheet } from '../Sheet/Sheet';
+import { Text } from '../Text/Text';
 import { CountFigures } from './CountFigures';
 import { JobProgress } from './JobProgress';
 import { useLongJob, type LongJob } from './useLongJob';
@@ -22,6 +23,9 @@ function Restored({ counts }: { counts: Counts }) {
                 message={t(`safekeeping.backup.${broughtAny ? 'brought' : 'nothingNew'}`)}
             />
             {broughtAny && <CountFigures counts={counts} />}
+            <Text type="small" color="muted">
+                {t('safekeeping.backup.notIncluded')}
+            </Text>
         </>
     );
 }

@@ -23,6 +23,8 @@ export const backup = bilingual(
         restored: 'Backup restored',
         brought: 'Added or updated on this phone:',
         nothingNew: 'This phone already had every record, photo, memo and plan in it.',
+        notIncluded:
+            'A backup holds no offline maps and no purchase. On a new phone, download your maps again and restore Pro.',
         kinds: { records: 'Records', plans: 'Plans', memos: 'Memos', photos: 'Photos' },
     },
     {
@@ -46,6 +48,8 @@ export const backup = bilingual(
         restored: '復元しました',
         brought: 'この端末に追加・更新したデータ：',
         nothingNew: '記録・写真・メモ・計画は、すべてこの端末にありました。',
+        notIncluded:
+            'オフライン地図とProの購入情報は含まれません。新しい端末では、地図のダウンロードと購入の復元を行ってください。',
         kinds: { records: '記録', plans: '計画', memos: 'メモ', photos: '写真' },
     }
 );
