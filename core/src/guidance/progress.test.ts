@@ -175,6 +175,22 @@ test('noisy fixes on tight switchbacks tick every checkpoint in order, and nothi
     );
 });
 
+test('noisy fixes keep to their own lobe at the crossing of a figure of eight', () => {
+    const corners = [spot(0, 0), spot(600, 1200), spot(0, 1300), spot(600, 0), spot(0, 0)];
+    const course = courseThrough(corners, [
+        landmark('Crossing', 'hut', spot(312, 624)),
+        landmark('Top', 'summit', corners[2]),
+    ]);
+    fc.assert(
+        fc.property(fc.integer({ min: 1, max: 1e6 }), (seed) => {
+            const hiker = hikerOn(course);
+            hiker.visit(withNoise(along(corners), 8, seed));
+            expect(ticked(hiker)).toEqual(['Crossing', 'Top', 'Crossing']);
+        }),
+        { seed: 5, numRuns: 25 }
+    );
+});
+
 test('the index finds the same nearest distance as reading the whole line', () => {
     const anySpot = fc.tuple(fc.nat(40), fc.nat(40)).map(([x, y]) => spot(x * 25, y * 25));
     fc.assert(

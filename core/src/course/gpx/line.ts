@@ -5,8 +5,13 @@ import type { Track } from '../../track/model';
 import { thinTrack } from '../../track/thin';
 
 const SPACING_M = 8;
-/** A receiver's heights wobble, and every wobble would be timed as a climb. */
-const SMOOTHING_M = 60;
+/**
+ * Half the window over which `measureTrack` averages heights, so that a course is timed on the
+ * ascent that it shows and not on the receiver's noise.
+ */
+const SMOOTHING_M = 100;
+/** Heights are known across a gap of up to this length. */
+const MAX_HEIGHT_GAP_M = 120;
 
 function withSmoothHeights(line: Position[]): Position[] {
     const alongM = cumulativeM(line);
@@ -41,7 +46,7 @@ export function heightCoverage(line: readonly Position[]): number {
     line.forEach((position, index) => {
         if (position[2] === null) return;
         const gapM = alongM[index] - alongM[before];
-        if (before >= 0 && (before === index - 1 || gapM <= 2 * SMOOTHING_M)) coveredM += gapM;
+        if (before >= 0 && (before === index - 1 || gapM <= MAX_HEIGHT_GAP_M)) coveredM += gapM;
         before = index;
     });
     return coveredM / alongM[line.length - 1];
