@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, without which i18next applies English plurals to Japanese.
+import 'intl-pluralrules';
+
 import { once } from '@yamashiori/core/once';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
