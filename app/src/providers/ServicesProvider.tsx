@@ -13,8 +13,10 @@ interface HandedIn {
 
 const HandedInContext = createContext<HandedIn | null>(null);
 
+const isInBackground = () => AppState.currentState === 'background';
+
 /** Android can mount the app many times over the life of one set of services. */
-const storeOf = weakMapMemoize(createAppStore);
+const getStore = weakMapMemoize((services: Services) => createAppStore(services, isInBackground));
 
 export function ServicesProvider({ services, views, children }: PropsWithChildren<HandedIn>) {
     const handedIn = useMemo(() => ({ services, views }), [services, views]);
@@ -29,7 +31,7 @@ export function ServicesProvider({ services, views, children }: PropsWithChildre
 
     return (
         <HandedInContext value={handedIn}>
-            <StoreProvider store={storeOf(services)}>{children}</StoreProvider>
+            <StoreProvider store={getStore(services)}>{children}</StoreProvider>
         </HandedInContext>
     );
 }

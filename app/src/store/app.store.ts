@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Services } from '../services/createServices';
+import type { Topic } from '../storage/events';
 import { queries } from './queries';
 import { settingsSlice } from './settings.reducer';
 import { upgradeSlice } from './upgrade.reducer';
@@ -8,7 +9,7 @@ import { upgradeSlice } from './upgrade.reducer';
 const reducer = combineSlices(queries, settingsSlice, upgradeSlice);
 
 /** The store mirrors what the services hold: they announce a change and it reads again. */
-export function createAppStore(services: Services) {
+export function createAppStore(services: Services, isInBackground = () => false) {
     const store = configureStore({
         reducer,
         preloadedState: { settings: services.settings.current() },
@@ -22,14 +23,27 @@ export function createAppStore(services: Services) {
         // Most reads finish at once, and by default their answer would wait for the next frame.
         enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     });
-    services.events.on('changed', (topic) => {
+
+    function refreshTopic(topic: Topic) {
         if (topic === 'settings') {
             store.dispatch(settingsSlice.actions.settingsChanged(services.settings.current()));
         }
         store.dispatch(queries.util.invalidateTags([topic]));
+    }
+
+    // In the background Android queues every commit without mounting it, so rendering each fix
+    // would hold a whole hike's map updates in memory and replay them on unlock.
+    const deferredTopics = new Set<Topic>();
+    services.events.on('changed', (topic) => {
+        if (isInBackground()) deferredTopics.add(topic);
+        else refreshTopic(topic);
     });
-    // The app may have lain in the background overnight.
-    services.events.on('foreground', () => store.dispatch(queries.util.invalidateTags(['today'])));
+    services.events.on('foreground', () => {
+        deferredTopics.forEach(refreshTopic);
+        deferredTopics.clear();
+        // The date may have changed while the app was in the background.
+        store.dispatch(queries.util.invalidateTags(['today']));
+    });
     return store;
 }
 
