@@ -10,6 +10,8 @@ export function BareInput(props: TextInputProps) {
     return (
         <TextInput
             allowFontScaling={false}
+            // An iOS number pad has no return key, and gets a Done bar only if this is set.
+            returnKeyType={props.multiline ? undefined : 'done'}
             placeholderTextColor={useColors().muted}
             style={[styles.input, props.multiline && styles.multiline, { fontFamily, fontSize }]}
             {...props}

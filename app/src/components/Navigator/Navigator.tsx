@@ -14,6 +14,12 @@ import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const SCREEN_OPTIONS = {
+    headerShown: false,
+    // On iOS 26 the default lets a rightward drag on a slider or a profile close the screen.
+    fullScreenGestureEnabled: false,
+};
+
 export interface NavigatorProps {
     /** Lets an entry point open a screen from outside React. */
     navigationRef?: Ref<NavigationContainerRef<Routes>>;
@@ -29,7 +35,7 @@ export function Navigator({ navigationRef }: NavigatorProps) {
             documentTitle={{ formatter: () => t('common.appName') }}
         >
             <StatusBar style="auto" />
-            <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenLayout={guardScreen} screenOptions={SCREEN_OPTIONS}>
                 {Object.entries(SCREENS).map(([name, screen]) => (
                     <Stack.Screen
                         key={name}
