@@ -32,7 +32,7 @@ export function DateTimePicker({
         <NativePicker
             {...shared}
             display="compact"
-            aria-label={label}
+            accessibilityLabel={label}
             locale={language}
             themeVariant={dark ? 'dark' : 'light'}
             style={styles.picker}
