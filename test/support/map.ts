@@ -2,7 +2,7 @@ import type { Map as GlMap } from 'maplibre-gl';
 import { expect, type Hiker } from './hiker';
 
 type MapElement = HTMLElement & { map: GlMap };
-type Place = readonly [lon: number, lat: number, ...rest: unknown[]];
+type Position = readonly [lon: number, lat: number, ...rest: unknown[]];
 
 export const mapOf = (hiker: Hiker) => hiker.phone.locator('[data-map]').filter({ visible: true });
 
@@ -12,10 +12,10 @@ export async function waitForMap(hiker: Hiker) {
     await expect(drawn.filter({ visible: true })).toBeVisible({ timeout: 60_000 });
 }
 
-/** Taps a place, first dragging it to the middle if it is out of view or under a card. */
-export async function tapMapAt(hiker: Hiker, [lon, lat]: Place) {
+/** Returns a position's page coordinates, first centring the map on it if it is not visible. */
+export async function revealOnMap(hiker: Hiker, [lon, lat]: Position) {
     await waitForMap(hiker);
-    const { x, y } = await mapOf(hiker).evaluate(
+    return mapOf(hiker).evaluate(
         ({ map }: MapElement, center) => {
             const { left, top } = map.getCanvas().getBoundingClientRect();
             const onPage = () => ({
@@ -28,6 +28,10 @@ export async function tapMapAt(hiker: Hiker, [lon, lat]: Place) {
         },
         { lon, lat }
     );
+}
+
+export async function tapMapAt(hiker: Hiker, position: Position) {
+    const { x, y } = await revealOnMap(hiker, position);
     await hiker.page.mouse.click(x, y);
 }
 
