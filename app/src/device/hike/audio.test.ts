@@ -8,7 +8,7 @@ const mockLog = [];
 
 jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('../../../assets/alert.wav', () => 'tone');
-jest.mock('expo-speech', () => ({ speak: jest.fn() }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 jest.mock('expo-speech-recognition', () => ({}));
 jest.mock('expo-localization', () => ({}));
 jest.mock('../files', () => ({ fileToWrite: (path) => path }));
@@ -68,6 +68,7 @@ async function say(os, engine) {
 beforeEach(() => {
     jest.useFakeTimers();
     mockLog.length = 0;
+    Speech.stop.mockClear();
 });
 
 describe('the voice', () => {
@@ -96,6 +97,17 @@ describe('the voice', () => {
         await say('ios', workingEngine);
         expect(mockLog).toEqual(['speak']);
     });
+
+    test.each([
+        ['never ends', (_text, { onStart }) => onStart(), 1],
+        ['ends', workingEngine, 0],
+    ])(
+        'clears the engine’s queue only on a timeout: speech that %s',
+        async (_case, engine, expectedCalls) => {
+            await say('ios', engine);
+            expect(Speech.stop).toHaveBeenCalledTimes(expectedCalls);
+        }
+    );
 
     test.each([
         ['never starts', () => undefined],

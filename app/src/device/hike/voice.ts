@@ -8,8 +8,8 @@ const END_WITHIN_MS = 20_000;
 const TONE_MS = 3000;
 
 /**
- * Android shuts speech down for good once the app is swiped away, and a phone may lack the voice.
- * An engine that is only slow to wake still gets its say, after the tone.
+ * `started` is false if the engine or its voice is missing. An engine that is only slow to start
+ * still speaks, after the tone.
  */
 function speak(text: string, language: string) {
     const timers: ReturnType<typeof setTimeout>[] = [];
@@ -17,7 +17,13 @@ function speak(text: string, language: string) {
     const started = new Promise<boolean>((resolve) => (settleStart = resolve));
     const spoken = new Promise<boolean>((resolve) => {
         timers.push(setTimeout(() => settleStart(false), START_WITHIN_MS));
-        timers.push(setTimeout(() => resolve(true), END_WITHIN_MS));
+        timers.push(
+            setTimeout(() => {
+                resolve(true);
+                // Both engines queue utterances, so one that never ends would block all later alerts.
+                Speech.stop().catch(() => undefined);
+            }, END_WITHIN_MS)
+        );
         Speech.speak(text, {
             language,
             useApplicationAudioSession: true,
