@@ -82,3 +82,13 @@ test('the heading is magnetic only until the true one is known', async () => {
     expect(listener.mock.calls).toEqual([[98], [90]]);
     expect(remove).toHaveBeenCalled();
 });
+
+test('a true heading that Android reports as negative is wrapped', async () => {
+    Platform.OS = 'android';
+    const listener = jest.fn();
+    Location.watchHeadingAsync.mockImplementation(async (report) =>
+        report({ trueHeading: -6, magHeading: 2 })
+    );
+    await positions.watchHeading(listener);
+    expect(listener).toHaveBeenCalledWith(354);
+});

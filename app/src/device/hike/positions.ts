@@ -26,6 +26,12 @@ export function fixesOf(locations: Location.LocationObject[]): Fix[] {
         }));
 }
 
+/** Android adds Japan's negative declination without wrapping, so there only -1 means unknown. */
+function getHeadingDeg({ trueHeading, magHeading }: Location.LocationHeadingObject): number {
+    const isUnknown = Platform.OS === 'ios' ? trueHeading < 0 : trueHeading === -1;
+    return isUnknown ? magHeading : (trueHeading + 360) % 360;
+}
+
 export const positions: Positions = {
     start: ({ intervalMs, powerSaving, title, body }) =>
         Location.startLocationUpdatesAsync(POSITION_TASK, {
@@ -60,9 +66,8 @@ export const positions: Positions = {
         return () => subscription.remove();
     },
     async watchHeading(listener) {
-        // The true heading is negative until the phone knows where it is.
-        const subscription = await Location.watchHeadingAsync(({ trueHeading, magHeading }) =>
-            listener(trueHeading < 0 ? magHeading : trueHeading)
+        const subscription = await Location.watchHeadingAsync((heading) =>
+            listener(getHeadingDeg(heading))
         );
         return () => subscription.remove();
     },

@@ -118,6 +118,11 @@ test("only the hiker's own move counts as a gesture", async () => {
     expect(props.onGesture).toHaveBeenCalledTimes(1);
 });
 
+test('panning is enabled explicitly, so that a scroll view does not intercept it', async () => {
+    await show();
+    expect(native('Map').dragPan).toBe(true);
+});
+
 test('a move that Android reports without bounds is passed over', async () => {
     await show();
     const whole = { center: [137, 36], zoom: 9, bounds: [136, 35, 138, 37] };

@@ -36,11 +36,13 @@ function LetteredMap({
 
     return (
         <MapLibreMap
-            aria-label={label}
+            accessibilityLabel={label}
             style={StyleSheet.absoluteFill}
             mapStyle={mapStyle}
             // A surface would neither scroll with its cards nor fade with its screen.
             androidView="texture"
+            // Android keeps a drag from the enclosing scroll view only if this is set explicitly.
+            dragPan
             attribution={false}
             logo={false}
             compass={false}
