@@ -40,6 +40,55 @@ const platformPackages = {
     message: 'This code also runs in Node and in background tasks.',
 };
 
+const MISSING_IN_HERMES = 'Chromium and Node have this, but Hermes and React Native do not.';
+const ITERATOR_HELPERS = /^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/;
+const hermesRules = {
+    'no-restricted-globals': [
+        'error',
+        ...[
+            'Blob',
+            'Buffer',
+            'CompressionStream',
+            'crypto',
+            'DecompressionStream',
+            'document',
+            'DOMParser',
+            'FinalizationRegistry',
+            'Iterator',
+            'localStorage',
+            'MessageChannel',
+            'navigator',
+            'SharedArrayBuffer',
+            'WebAssembly',
+            'window',
+            'Worker',
+        ].map((name) => ({ name, message: MISSING_IN_HERMES })),
+    ],
+    'no-restricted-properties': [
+        'error',
+        ...[
+            { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+            { object: 'signal', property: 'reason' },
+            ...['fromAsync', 'groupBy', 'throwIfAborted', 'toSorted'].map((property) => ({
+                property,
+            })),
+        ].map((restriction) => ({ ...restriction, message: MISSING_IN_HERMES })),
+    ],
+    'no-restricted-syntax': [
+        'error',
+        {
+            selector:
+                'NewExpression[callee.name="TextDecoder"][arguments.0][arguments.0.value!="utf-8"]',
+            message: "Expo's TextDecoder supports only UTF-8.",
+        },
+        {
+            selector: `MemberExpression[property.name=${ITERATOR_HELPERS}] > CallExpression.object:matches([callee.property.name="matchAll"], [callee.property.name=/^(entries|keys|values)$/][arguments.length=0])`,
+            message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+        },
+        { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no v flag.' },
+    ],
+};
+
 module.exports = defineConfig([
     globalIgnores(['**/dist', '**/.expo', '**/*.generated.*', 'app/{ios,android}', 'dev/public']),
     expo,
@@ -74,6 +123,12 @@ module.exports = defineConfig([
         ].map((folder) => `${folder}/*.ts`),
         ignores: tests,
         rules: { 'no-restricted-imports': ['error', { patterns: [platformPackages] }] },
+    },
+    {
+        files: ['{app,core}/**/*.{ts,tsx}'],
+        // The timelapse encoder runs in a web view.
+        ignores: [...tests, 'app/src/device/media/timelapse/{drawFrames,encodeMp4}.ts'],
+        rules: hermesRules,
     },
     { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
     { files: tests, languageOptions: { globals: globals.jest } },
