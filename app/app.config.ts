@@ -45,11 +45,13 @@ const config: ExpoConfig = {
             foregroundImage: './assets/adaptive-icon.png',
             backgroundColor: BRAND_COLOR,
         },
-        // Location jobs are persisted, and Android refuses that without the boot permission.
-        permissions: ['VIBRATE', 'RECEIVE_BOOT_COMPLETED'],
-        blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'DOWNLOAD_WITHOUT_NOTIFICATION'].map(
-            (name) => `android.permission.${name}`
-        ),
+        permissions: [
+            'VIBRATE',
+            // Location jobs are persisted, and Android refuses that without the boot permission.
+            'RECEIVE_BOOT_COMPLETED',
+            // Without it, the scheduled sunset and no-position reminders are inexact alarms.
+            'SCHEDULE_EXACT_ALARM',
+        ],
         intentFilters: [
             {
                 action: 'VIEW',
@@ -63,7 +65,7 @@ const config: ExpoConfig = {
     },
     plugins: [
         // First, so that it runs after the plugins whose additions it removes.
-        './plugins/withoutPush',
+        './plugins/withoutUnusedCapabilities',
         './plugins/withBackupRules',
         [
             'expo-splash-screen',
@@ -80,7 +82,8 @@ const config: ExpoConfig = {
                 locationAlwaysAndWhenInUsePermission:
                     usage.NSLocationAlwaysAndWhenInUseUsageDescription,
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
+                // Never requested, but the App Store rejects a binary that links CoreMotion without it.
+                motionUsagePermission: usage.NSMotionUsageDescription,
             },
         ],
         [
@@ -119,7 +122,7 @@ const config: ExpoConfig = {
         ],
         // Any option given to expo-video could remove the background audio mode that alerts need.
         'expo-video',
-        'expo-notifications',
+        ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
         'expo-sqlite',
         'expo-iap',
         '@maplibre/maplibre-react-native',

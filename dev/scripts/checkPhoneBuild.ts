@@ -1,3 +1,4 @@
+import licences from '@yamashiori/app/src/components/Licences/licences.generated.json';
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -12,6 +13,8 @@ const captures = (text: string, pattern: RegExp) =>
 function assertHolds(path: string, ...parts: string[]) {
     for (const part of parts) assert(compact(path).includes(part), `${path} lacks ${part}`);
 }
+
+const licensedNames = new Set(licences.entries.map(({ name }) => name));
 
 for (const platform of ['ios', 'android']) {
     const folder = `dist/_expo/static/js/${platform}`;
@@ -29,6 +32,13 @@ for (const platform of ['ios', 'android']) {
             ? /\/(@yamashiori\/dev|sql\.js|maplibre-gl|idb-keyval)\//.test(path)
             : /(^|\/)(dev|testing)\//.test(path);
     assert.deepEqual(sources.filter(isDevOnly), [], `The ${platform} bundle holds code of dev/`);
+
+    const packageNames = captures(sources.join('\n'), /.*node_modules\/((?:@[^/]+\/)?[^/]+)/g);
+    assert.deepEqual(
+        [...new Set(packageNames)].filter((name) => !licensedNames.has(name)),
+        [],
+        `The ${platform} bundle has packages that are missing from licences.generated.json`
+    );
 }
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -51,7 +61,9 @@ assert.deepEqual(
         'READ_MEDIA_VISUAL_USER_SELECTED',
         'RECEIVE_BOOT_COMPLETED',
         'RECORD_AUDIO',
+        'SCHEDULE_EXACT_ALARM',
         'VIBRATE',
+        // Up to Android 12, expo-media-library requires it even to read a photo's location.
         'WRITE_EXTERNAL_STORAGE',
     ]
 );
@@ -60,6 +72,8 @@ assertHolds(
     'application/gpx+xml',
     'com.google.android.as',
     'com.android.vending.BILLING',
+    'c2dm.permission.RECEIVE" tools:node="remove"',
+    '@drawable/notification_icon',
     '@xml/extraction_rules'
 );
 assertHolds('android/app/src/main/res/xml/extraction_rules.xml', 'path="maps/"', 'path="catalog/"');
@@ -69,13 +83,13 @@ assert.deepEqual(captures(read(PLIST), /<key>NS(\w+)UsageDescription/g), [
     'LocationAlwaysAndWhenInUse',
     'LocationWhenInUse',
     'Microphone',
+    'Motion',
     'PhotoLibrary',
     'PhotoLibraryAdd',
     'SpeechRecognition',
 ]);
 const [modes] = captures(compact(PLIST), /UIBackgroundModes<\/key><array>(.*?)<\/array>/g);
-for (const mode of ['location', 'audio'])
-    assert(modes.includes(mode), `No ${mode} background mode`);
+assert.deepEqual(captures(modes, /<string>(.*?)</g), ['audio', 'location']);
 assertHolds(
     PLIST,
     '<key>NSSupportsLiveActivities</key><true/>',

@@ -11,17 +11,22 @@ const MARK = `
         stroke-width="26" stroke-linecap="round" stroke-linejoin="round"/>
     <path d="M690 170H810V370L750 322 690 370Z" fill="${colors.notification}"/>`;
 
-function draw(name: string, scale: number, ground: string) {
+/** Android draws a notification's icon from its alpha channel alone. */
+const SILHOUETTE =
+    '<path d="M120 760 430 300 581 524 660 400 900 760ZM690 170H810V370L750 322 690 370Z" fill="#fff"/>';
+
+function drawIcon(name: string, scale: number, ground: string, mark = MARK) {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">
         <rect width="1024" height="1024" fill="${ground}"/>
-        <g transform="translate(512 530) scale(${scale}) translate(-510 -490)">${MARK}</g></svg>`;
+        <g transform="translate(512 530) scale(${scale}) translate(-510 -490)">${mark}</g></svg>`;
     return sharp(Buffer.from(svg))
         .png({ palette: true })
         .toFile(join(__dirname, '../../app/assets', name));
 }
 
 void Promise.all([
-    draw('icon.png', 1, colors.primary),
-    draw('adaptive-icon.png', 0.62, 'none'),
-    draw('splash.png', 0.66, 'none'),
+    drawIcon('icon.png', 1, colors.primary),
+    drawIcon('adaptive-icon.png', 0.62, 'none'),
+    drawIcon('splash.png', 0.66, 'none'),
+    drawIcon('notification-icon.png', 1.2, 'none', SILHOUETTE),
 ]);

@@ -15,7 +15,10 @@ const REQUESTS = {
     location: () => Location.requestForegroundPermissionsAsync(),
     backgroundLocation: () => Location.requestBackgroundPermissionsAsync(),
     // Android shows its prompt only once the app has a channel.
-    notifications: () => createChannels().then(() => Notifications.requestPermissionsAsync()),
+    notifications: () =>
+        createChannels().then(() =>
+            Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })
+        ),
     microphone: () => requestRecordingPermissionsAsync(),
 };
 
