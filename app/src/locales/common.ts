@@ -31,7 +31,7 @@ export const common = bilingual(
             gain: 'Ascent',
             loss: 'Descent',
             constant: 'Constant',
-            movingTime: 'Moving time',
+            movingTime: 'Moving',
             height: 'Height',
         },
         duration: {

@@ -24,7 +24,7 @@ function number(value: number, decimals: 0 | 1 = 0): string {
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Joins `amount` and `unit` with a no-break space, so that they stay on one line. */
-export const joinUnit = (amount: string, unit: string) => `${amount}${NO_BREAK_SPACE}${unit}`;
+const joinUnit = (amount: string, unit: string) => `${amount}${NO_BREAK_SPACE}${unit}`;
 
 /** Replaces no-break spaces with ASCII spaces, for text that is sent to another app. */
 export const toPlainText = (text: string) => text.replaceAll(NO_BREAK_SPACE, ' ');

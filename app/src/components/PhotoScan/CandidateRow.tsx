@@ -47,10 +47,14 @@ export function CandidateRow({ candidate, checked, onPress }: CandidateRowProps)
             />
             <Column fill gap="xs">
                 <Text type="strong">{names.record(facts)}</Text>
-                <Text type="small" color="muted">
-                    {format.date(facts.date)} ·{' '}
-                    {t('media.scan.photoCount', { count: photos.length })}
-                </Text>
+                <Row wrap style={styles.details}>
+                    <Text type="small" color="muted">
+                        {format.date(facts.date)} ·
+                    </Text>
+                    <Text type="small" color="muted">
+                        {t('media.scan.photoCount', { count: photos.length })}
+                    </Text>
+                </Row>
                 <Row wrap gap="xs">
                     {!likely ? (
                         <Tag tone="warning" title={t('media.scan.unlikely')} />

@@ -12,6 +12,7 @@ export const stylesheet = (colors: Colors) =>
             borderRadius: radius.card,
             backgroundColor: colors.card,
         },
+        details: { rowGap: 0, columnGap: space.xs },
         cover: {
             width: 64,
             height: 64,

@@ -42,7 +42,7 @@ export const backup = bilingual(
         hikeUnderWay: '記録中の山行は含まれません。終了後にもう一度バックアップしてください。',
         restore: 'バックアップから復元',
         restoreTitle: '復元',
-        restoreAbout: '今あるデータや新しい編集は消えません',
+        restoreAbout: '今あるデータは消えません',
         checking: 'バックアップを検証中',
         merging: '復元中',
         restored: '復元しました',
