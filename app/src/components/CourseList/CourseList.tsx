@@ -6,6 +6,7 @@ import { useCoursesQuery, useMountainQuery } from '../../store/catalog.queries';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
 import { EmptyState } from '../Feedback/EmptyState';
+import { Deferred } from '../Layout/Deferred';
 import { Column } from '../Layout/Layout';
 import { describeMountain } from '../ListRow/MountainRow';
 import { ListScreen } from '../Screen/Screen';
@@ -56,6 +57,7 @@ export function CourseList({ route, navigation }: ScreenProps<'CourseList'>) {
                 </>
             }
             data={sortCourses(shown, order)}
+            initialNumToRender={3}
             windowSize={7}
             renderItem={({ item }) => <CourseCard course={item} />}
             ListEmptyComponent={
@@ -66,22 +68,24 @@ export function CourseList({ route, navigation }: ScreenProps<'CourseList'>) {
                 />
             }
             ListFooterComponent={
-                <Column gap="m">
-                    {hiddenCount > 0 && (
+                <Deferred>
+                    <Column gap="m">
+                        {hiddenCount > 0 && (
+                            <Button
+                                kind="outline"
+                                icon="chevron-down"
+                                title={t('climb.moreTrailheads', { count: hiddenCount })}
+                                onPress={() => setShowingAll(true)}
+                            />
+                        )}
                         <Button
-                            kind="outline"
-                            icon="chevron-down"
-                            title={t('climb.moreTrailheads', { count: hiddenCount })}
-                            onPress={() => setShowingAll(true)}
+                            kind={courses.length > 0 ? 'plain' : 'main'}
+                            icon="map-marker-path"
+                            title={t('climb.createCourse')}
+                            onPress={() => navigation.navigate('CourseBuilder', { mountainId })}
                         />
-                    )}
-                    <Button
-                        kind={courses.length > 0 ? 'plain' : 'main'}
-                        icon="map-marker-path"
-                        title={t('climb.createCourse')}
-                        onPress={() => navigation.navigate('CourseBuilder', { mountainId })}
-                    />
-                </Column>
+                    </Column>
+                </Deferred>
             }
         />
     );

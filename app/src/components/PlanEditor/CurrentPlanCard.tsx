@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isSaved, type DraftPlan } from '@yamashiori/core/plan/model';
 import { timetableOf } from '@yamashiori/core/plan/timetable';
 import { isGrave, planWarnings } from '@yamashiori/core/plan/warnings';
+import { memo } from 'react';
 import { planSpan, planTitle } from '../../locales/describePlan';
 import { describeWarning } from '../../locales/describeWarning';
 import { useWording } from '../../providers/WordingProvider';
@@ -14,7 +15,7 @@ import { Tag } from '../Tag/Tag';
 import { Text } from '../Text/Text';
 import { PlanTags } from './PlanTags';
 
-function Summary({ draft }: { draft: DraftPlan }) {
+const PlanSummary = memo(function PlanSummary({ draft }: { draft: DraftPlan }) {
     const wording = useWording();
     const navigation = useNavigation();
     const hazards = useRouteHazardsQuery(draft.course).currentData ?? null;
@@ -48,10 +49,10 @@ function Summary({ draft }: { draft: DraftPlan }) {
             <CourseFigures course={draft.course} />
         </Card>
     );
-}
+});
 
 export function CurrentPlanCard() {
     // Under the editor it keeps what it last showed, and is not drawn again at each keystroke.
     const { data: draft } = useDraftPlanQuery(undefined, { skip: !useIsFocused() });
-    return draft ? <Summary draft={draft} /> : null;
+    return draft ? <PlanSummary draft={draft} /> : null;
 }
