@@ -17,7 +17,7 @@ export async function checkBackup(
     { adapters: { hashing }, collections }: Keeper,
     file: BackupFile,
     pacing: Pacing,
-    stage?: (path: string, content: Uint8Array) => Promise<void>
+    stage?: (path: string, content: Uint8Array, sha256: string) => Promise<void>
 ): Promise<void> {
     const pace = pacer(pacing);
     const reader = await file.openReader();
@@ -39,8 +39,13 @@ export async function checkBackup(
             const body = await readMember(reader, entry);
             const matches = body && (await sha256Hex(hashing, body)) === entry.sha256;
             const content = matches ? check(body) : null;
-            if (!content) mismatches.push(entry.path);
-            else if (mismatches.length === 0) await stage?.(entry.path, content);
+            if (!content) {
+                mismatches.push(entry.path);
+            } else if (stage && mismatches.length === 0) {
+                // A track is staged in binary form, so the manifest's checksum does not apply.
+                const sha256 = content === body ? entry.sha256 : await sha256Hex(hashing, content);
+                await stage(entry.path, content, sha256);
+            }
             await pace(fraction);
         }
         if (mismatches.length > 0) throw damaged(mismatches);

@@ -1,6 +1,6 @@
 import type { Pacing } from '@yamashiori/core/formats/pacing';
 import { z } from 'zod';
-import { hashFile, jsonBytes, parseBytes, sha256Hex } from '../bytes';
+import { hashFile, jsonBytes, parseBytes } from '../bytes';
 import type { Keeper } from '../keeper';
 import { checkBackup, type BackupFile } from './checkBackup';
 import { requireRoom } from './longJob';
@@ -13,12 +13,12 @@ const isMedia = (path: string) => !path.endsWith('.json');
 
 /** Checks a backup and unpacks it beside the hiker's data, which it leaves alone. Gives its paths. */
 export async function stage(keeper: Keeper, file: BackupFile, pacing: Pacing): Promise<string[]> {
-    const { files, hashing } = keeper.adapters;
+    const { files } = keeper.adapters;
     await requireRoom(files, file.sizeBytes);
     const checksums: Record<string, string> = {};
     let forDatabaseBytes = 0;
-    await checkBackup(keeper, file, pacing, async (path, content) => {
-        checksums[path] = await sha256Hex(hashing, content);
+    await checkBackup(keeper, file, pacing, async (path, content, sha256) => {
+        checksums[path] = sha256;
         if (!isMedia(path)) forDatabaseBytes += content.length;
         await files.write(staged(path), content);
     });
