@@ -3,20 +3,19 @@ import { splitDateTime } from './csv/dates';
 import { readLogbook } from './csv/readLogbook';
 import { readPoints } from './csv/readPoints';
 import { cellOf, readTable, type Table } from './csv/table';
-import { joinCsvText } from './csv/text';
 import type { DateOrder, HikeFile } from './found';
-import { parseGpxChunks } from './gpx/read';
+import { readGpx } from './gpx/read';
 import { hikesOfTracks } from './hikesOfTracks';
 import { scalePacing, type Pacing } from './pacing';
-import { readTextChunks, type SourceFile, type TextChunk } from './sourceFile';
+import { readText, type SourceFile } from './sourceFile';
 
 const OTHER_FORMATS = /\.(xlsx?|numbers|ods|zip|gz|fit|tcx|km[lz]|pdf|jpe?g|png|heic)$/i;
 const XML_START = /^\W*<(\?xml|gpx)/;
 const ROWS_TO_JUDGE_BY = 50;
 
 /** Beside a track, a route is only the plan for it. */
-async function readGpxHikes(chunks: Iterable<TextChunk>, pacing: Pacing): Promise<HikeFile> {
-    const { name, tracks, routes } = await parseGpxChunks(chunks, pacing);
+async function readGpxHikes(text: string, pacing: Pacing): Promise<HikeFile> {
+    const { name, tracks, routes } = await readGpx(text, pacing);
     const lines =
         tracks.length > 0 ? tracks : routes.map((route) => ({ ...route, track: [route.points] }));
     const hikes = hikesOfTracks(lines, name);
@@ -33,13 +32,8 @@ function listsHikes({ columns, rows }: Table): boolean {
     return !!columns.mountain || (!!columns.title && distinct > Math.max(1, days.length / 2));
 }
 
-async function readCsvHikes(
-    chunks: Iterable<TextChunk>,
-    dateOrder: DateOrder | undefined,
-    pacing: Pacing
-) {
-    const text = await joinCsvText(chunks, scalePacing(pacing, 0, 0.2));
-    const table = await readTable(text, scalePacing(pacing, 0.2, 0.4));
+async function readCsvHikes(text: string, dateOrder: DateOrder | undefined, pacing: Pacing) {
+    const table = await readTable(text, scalePacing(pacing, 0, 0.4));
     const rowPacing = scalePacing(pacing, 0.4, 1);
     const { lat, lon } = table.columns;
     const file =
@@ -58,8 +52,7 @@ export async function readHikeFile(
     { dateOrder, ...pacing }: Pacing & { dateOrder?: DateOrder } = {}
 ): Promise<HikeFile> {
     if (OTHER_FORMATS.test(file.name)) throw new Refusal('logbook.errors.otherFormat');
-    const chunks = await readTextChunks(file);
-    const [firstChunk] = chunks;
-    const isXml = /\.gpx$/i.test(file.name) || XML_START.test(firstChunk.text.slice(0, 64));
-    return isXml ? readGpxHikes(chunks, pacing) : readCsvHikes(chunks, dateOrder, pacing);
+    const text = await readText(file);
+    const isXml = /\.gpx$/i.test(file.name) || XML_START.test(text.slice(0, 64));
+    return isXml ? readGpxHikes(text, pacing) : readCsvHikes(text, dateOrder, pacing);
 }

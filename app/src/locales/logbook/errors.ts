@@ -4,8 +4,6 @@ export const errors = bilingual(
     {
         gone: 'This record has been deleted.',
         tooLarge: 'This file is over the limit of {{limitMb}} MB. Split it and try again.',
-        needsUtf8:
-            'A file over {{limitMb}} MB must be text in UTF-8. Save it as UTF-8 (“CSV UTF-8” in Excel).',
         emptyFile: 'This file is empty.',
         otherFormat:
             'Only GPX and CSV files can be read. Save a spreadsheet as CSV, or unpack an archive first.',
@@ -22,8 +20,6 @@ export const errors = bilingual(
             'No header row was found. A logbook needs headings such as “Date, Mountain”, and a track “Latitude, Longitude”.',
         csvBinary:
             'This is not plain text: line {{line}} holds a control character. Save the file as CSV again.',
-        csvGarbled:
-            'Line {{line}} has accented letters or symbols in an encoding that cannot be read. Save the file as “CSV UTF-8”.',
         csvTooLong:
             'A logbook may have up to {{limit}} rows. If this is a track, head its columns “Latitude, Longitude”.',
         csvSameDate:
@@ -43,8 +39,6 @@ export const errors = bilingual(
     {
         gone: 'この記録は削除されています。',
         tooLarge: 'ファイルが上限の{{limitMb}} MBを超えています。分割してお試しください。',
-        needsUtf8:
-            '{{limitMb}} MBを超えるファイルはUTF-8のテキストのみ読み込めます。UTF-8（Excelでは「CSV UTF-8」）で保存し直してください。',
         emptyFile: 'このファイルは空です。',
         otherFormat:
             '読み込めるのはGPXとCSVです。表計算のファイルはCSVで保存し、圧縮ファイルは展開してください。',
@@ -61,8 +55,6 @@ export const errors = bilingual(
             '見出しの行が見つかりません。山行一覧には「日付,山名」、軌跡には「緯度,経度」のような見出しが必要です。',
         csvBinary:
             '{{line}}行目に制御文字があり、テキストとして読み込めません。CSVで保存し直してください。',
-        csvGarbled:
-            '{{line}}行目のアクセント付き文字や記号の文字コードを読み取れません。「CSV UTF-8」で保存し直してください。',
         csvTooLong:
             '山行一覧は{{limit}}行までです。軌跡の場合は見出しを「緯度,経度」にしてください。',
         csvSameDate:

@@ -3,7 +3,7 @@ import { Refusal } from '../../refusal';
 import { pacer, type Pacing } from '../pacing';
 import { excerpt } from '../plain';
 import { columnsOf, type Column, type Columns } from './headings';
-import { rejectMojibake } from './text';
+import { normalizeCsvText } from './text';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
@@ -75,10 +75,10 @@ function parseRows(text: string, delimiter: string, pacing: Pacing, onRow: (row:
     });
 }
 
-export async function readTable(text: string, pacing: Pacing): Promise<Table> {
+export async function readTable(content: string, pacing: Pacing): Promise<Table> {
+    const text = normalizeCsvText(content);
     const { delimiter, rowNumber, headings, columns } = findHeader(text);
     const known = Object.values(columns);
-    rejectMojibake(text, known);
     const rows: Row[] = [];
     await parseRows(text, delimiter, pacing, (row) => {
         const { cells, number } = row;
