@@ -41,6 +41,12 @@ export function reachCheckpoint(route: GuidedRoute, state: Guidance, now: number
     return { ...ticked, progress: progressFrom(atM), turnM: atM, wrongWay: false };
 }
 
+export const markDescent = (state: Guidance, now: number): Guidance => ({
+    ...state,
+    descentAt: now,
+    descentFromM: state.progress.atM,
+});
+
 /** Silences this detour. Coming back to the route arms the alert again. */
 export function muteDetour(state: Guidance): Guidance {
     const { deviation } = state;

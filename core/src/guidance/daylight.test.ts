@@ -1,6 +1,6 @@
 import { newItinerary } from '../plan/itinerary';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/japanTime';
-import { beginPause, endPause, reachCheckpoint } from './commands';
+import { beginPause, endPause, markDescent, reachCheckpoint } from './commands';
 import { hikePlanOf } from './plan';
 import { guidedRoute } from './route';
 import { FRESH_GUIDANCE } from './state';
@@ -108,4 +108,22 @@ test('a hiker who climbs a loop by its descent gets both sunset warnings', () =>
     hiker.walk(spot(0, 0), spot(400, 400));
     hiker.stand(spot(400, 400), 4 * 60 + 50);
     expect(reasons(hiker)).toEqual(['late-finish', 'not-descending']);
+});
+
+test('a hiker who starts a traverse at its finish is warned of a late finish', () => {
+    const hiker = hikerOn(courseThrough([spot(0, 0), spot(0, 3000), spot(3000, 0)]), {}, '17:00');
+    hiker.walk(spot(3000, 0), spot(2700, 300));
+    expect(reasons(hiker)).toEqual(['late-finish']);
+});
+
+test.each([
+    ['stays', 500, []],
+    ['climbs on', 1000, ['not-descending']],
+])('after pressing Descent, a hiker who %s (%i m) is warned of %j', (_action, northM, expected) => {
+    const hiker = hikerOn(course, {}, '17:00');
+    hiker.walk(spot(0, 0), spot(0, 500));
+    hiker.state = markDescent(hiker.state, hiker.now);
+    hiker.walk(spot(0, 490), spot(0, northM));
+    hiker.stand(spot(0, northM), 60);
+    expect(reasons(hiker)).toEqual(['late-finish', ...expected]);
 });

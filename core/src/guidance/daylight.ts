@@ -4,7 +4,7 @@ import { DUSK_MARGIN_MIN } from '../plan/timetable';
 import { daylightOn } from '../sun/daylight';
 import { DAY_MS, HOUR_MS, japanDate, japanInstant, MINUTE_MS } from '../time/japanTime';
 import type { Emit, GuidanceEvent } from './events';
-import { estimateDayEnd, hasArrived, isLoopReversed, todaysLeg } from './outlook';
+import { estimateDayEnd, hasArrived, isRouteReversed, todaysLeg } from './outlook';
 import type { GuidedRoute } from './route';
 import type { Guidance } from './state';
 
@@ -13,6 +13,8 @@ type Day = NonNullable<Guidance['day']>;
 const FINISH_MARGIN_MS = DUSK_MARGIN_MIN * MINUTE_MS;
 /** This near the end of the day's walk, there is nothing left to warn of. */
 const ARRIVED_M = 100;
+/** A hiker who goes on this far towards the top has pressed Descent by mistake. */
+const MAX_ADVANCE_AFTER_DESCENT_M = 200;
 
 function dayAt(route: GuidedRoute | null, state: Guidance, now: number): Day | null {
     const { day, fix } = state;
@@ -28,15 +30,18 @@ function dayAt(route: GuidedRoute | null, state: Guidance, now: number): Day | n
 const isOn = (day: Day, at: number | null) =>
     at !== null && at >= day.startsAt && at < day.startsAt + DAY_MS;
 
+const hasDeclaredDescent = (day: Day, { descentAt, descentFromM, progress }: Guidance) =>
+    isOn(day, descentAt) && progress.atM < (descentFromM ?? Infinity) + MAX_ADVANCE_AFTER_DESCENT_M;
+
 /** The warnings that the clock alone will set off today, unless the hiker starts down first. */
 export function timedWarnings(route: GuidedRoute | null, state: Guidance, day = state.day) {
     const { progress } = state;
     const warnings: { key: 'not-descending' | 'turn-back'; at: number; event: GuidanceEvent }[] =
         [];
-    if (!day || isOn(day, state.descentAt)) return warnings;
+    if (!day || hasDeclaredDescent(day, state)) return warnings;
     const leg = route && todaysLeg(route, state);
     const isAhead = (atM: number) =>
-        (isLoopReversed(state) ? progress.atM - atM : atM - progress.atM) >= -ARRIVED_M;
+        (isRouteReversed(state) ? progress.atM - atM : atM - progress.atM) >= -ARRIVED_M;
     if (!leg || (isAhead(leg.topM) && progress.atM <= leg.endM - ARRIVED_M)) {
         const { sunsetAt } = day;
         warnings.push({
@@ -63,7 +68,8 @@ export const rearmed = (day: Day): Day => ({
 
 function weighFinish(route: GuidedRoute, state: Guidance, day: Day, now: number, emit: Emit): Day {
     const { endM } = todaysLeg(route, state);
-    if (endM - state.progress.atM < ARRIVED_M || hasArrived(route, state)) return day;
+    if (endM - state.progress.atM < ARRIVED_M) return day;
+    if (hasArrived(route, state) && !isRouteReversed(state)) return day;
     const { sunsetAt } = day;
     const finishAt = estimateDayEnd(route, state, now);
     if (day.told.includes('late-finish')) {

@@ -15,13 +15,13 @@ function arrivalAt(route: GuidedRoute, state: Guidance, atM: number, now: number
     return now + Math.round(minutes * observedPace(route, state) * MINUTE_MS);
 }
 
-/** The hiker is walking a loop's last leg backwards, and so is still on the way up. */
-export const isLoopReversed = ({ wrongWay, turnedBackAt }: Guidance) =>
+/** The hiker joined the route near its finish, and is walking it towards its start. */
+export const isRouteReversed = ({ wrongWay, turnedBackAt }: Guidance) =>
     wrongWay && turnedBackAt !== null;
 
-/** When today's walk ends with no rest, in the direction in which the hiker is going round. */
+/** When today's walk ends with no rest, in the direction in which the hiker is walking. */
 export function estimateDayEnd(route: GuidedRoute, state: Guidance, now: number): number {
-    if (!isLoopReversed(state)) return arrivalAt(route, state, todaysLeg(route, state).endM, now);
+    if (!isRouteReversed(state)) return arrivalAt(route, state, todaysLeg(route, state).endM, now);
     const { atM } = state.progress;
     const previousStopM = route.legs.filter(({ endM }) => endM < atM).pop()?.endM ?? 0;
     const minutes = minutesAt(route, atM) - minutesAt(route, previousStopM);

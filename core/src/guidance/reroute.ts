@@ -96,6 +96,7 @@ export function onNewRoute(state: Guidance, atM: number): Guidance {
         turnM: atM,
         wrongWay: false,
         turnedBackAt: null,
+        descentFromM: null,
         deviation: ON_ROUTE,
         sleptAtM: atM === 0 ? null : state.sleptAtM,
         offeredTripId: null,

@@ -30,6 +30,8 @@ export const guidanceSchema = z.object({
     gaps: z.array(z.object({ from: z.number(), to: z.number() })),
     sleptAtM: z.number().nullable(),
     descentAt: z.number().nullable(),
+    /** The progress on this route at which the hiker pressed Descent. */
+    descentFromM: z.number().nullable(),
     /** The present Japanese day, and which of its warnings have been given. */
     day: z
         .object({ startsAt: z.number(), sunsetAt: z.number(), told: z.array(z.string()) })
@@ -55,6 +57,7 @@ export const FRESH_GUIDANCE: Guidance = {
     gaps: [],
     sleptAtM: null,
     descentAt: null,
+    descentFromM: null,
     day: null,
     askedTripIds: [],
     offeredTripId: null,

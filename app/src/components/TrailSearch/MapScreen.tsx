@@ -35,7 +35,7 @@ export function MapScreen({
     const barEnd = top + size.square + 2 * space.m;
     return (
         <Column fill>
-            <Column fill style={!!cover && styles.hidden}>
+            <Column fill aria-hidden={!!cover}>
                 <Column fill>
                     {map && (
                         <TrailMap

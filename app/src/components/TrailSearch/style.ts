@@ -14,7 +14,6 @@ export const stylesheet = (colors: Colors) =>
         },
         panelContent: { gap: space.m, padding: space.l },
         footer: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.m },
-        hidden: { display: 'none' },
         cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
         coverContent: { gap: space.s, padding: space.l, paddingTop: 0 },
     });

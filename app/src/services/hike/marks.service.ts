@@ -5,6 +5,7 @@ import {
     checkpointAtHand,
     endPause,
     freshFix,
+    markDescent,
     muteDetour,
     reachCheckpoint,
 } from '@yamashiori/core/guidance/commands';
@@ -101,7 +102,7 @@ export function createMarksService(
             if (mountain) await addSummit(hike, recordMountainOf(mountain, true, at), null);
             return { checkpoint, at };
         },
-        markDescent: () => change((guidance, descentAt) => ({ ...guidance, descentAt })),
+        markDescent: () => change(markDescent),
         rest: () => change((guidance, now) => beginPause(guidance, 'rest', now)),
         stopForNight: () => change((guidance, now) => beginPause(guidance, 'night', now)),
         resume: () => change(endPause),

@@ -140,6 +140,14 @@ test('Yes on the lock screen takes a side trip, also after a restart', async () 
     throw new Error('None of these courses has a side trip');
 });
 
+test('a side trip that a backlog of fixes has already passed is not offered', async () => {
+    const { hike, start, walker, course, said } = await usualCourseUp('雲取山');
+    await start(course);
+    await walker.advance(ALL_DAY_MS);
+    expect((await hike.view()).guidance.askedTripIds).not.toEqual([]);
+    expect(said().join()).not.toContain('Extend your route?');
+});
+
 test('with location denied, Summit marks the planned mountain', async () => {
     const { phone, hike, start, course, mountain } = await usualCourseUp('蓼科山');
     phone.conditions.set({ locationDenied: true });

@@ -17,7 +17,8 @@ export function createPocketService({ adapters, settings }: Base) {
     /** So that no reminder is scheduled after the hike's end has withdrawn them all. */
     const inOrder = pLimit(1);
     let shown = { at: -Infinity, gist: '' };
-    let asking: NoteId[] = [];
+    /** An earlier process may have left any of these questions on the lock screen. */
+    let asking: NoteId[] = ['side-trip', 'rest', 'night'];
     let trackingSince = -Infinity;
     let trackingFailed = false;
 

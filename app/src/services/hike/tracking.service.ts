@@ -1,6 +1,7 @@
 import { ON_ROUTE } from '@yamashiori/core/guidance/deviation';
 import type { GuidanceEvent } from '@yamashiori/core/guidance/events';
 import type { Fix } from '@yamashiori/core/guidance/fix';
+import type { Guidance } from '@yamashiori/core/guidance/state';
 import { passTime, step } from '@yamashiori/core/guidance/step';
 import { MINUTE_MS } from '@yamashiori/core/time/japanTime';
 import type { Base } from '../base';
@@ -15,10 +16,19 @@ const RECHARGED = 0.3;
 /** A fix from further in the future would make every later one look late. */
 const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
-/** In a backlog of fixes, an old repeat would only hold up the latest word on the route. */
-const isStillNews = ({ type }: GuidanceEvent, index: number, all: GuidanceEvent[]) =>
-    type !== 'still-off-route' ||
-    !all.slice(index + 1).some((later) => later.type === type || later.type === 'back-on-route');
+/**
+ * Drops the events of a backlog of fixes that later fixes have outdated: an old repeat of the
+ * off-route alert, and a side trip that is no longer on offer.
+ */
+function dropStaleEvents(events: GuidanceEvent[], { offeredTripId }: Guidance): GuidanceEvent[] {
+    return events.filter(({ type }, index) => {
+        const isFollowedBy = (...types: GuidanceEvent['type'][]) =>
+            events.slice(index + 1).some((later) => types.includes(later.type));
+        if (type === 'still-off-route') return !isFollowedBy(type, 'back-on-route');
+        if (type === 'side-trip') return offeredTripId !== null && !isFollowedBy(type);
+        return true;
+    });
+}
 
 /** Takes the phone's fixes through guidance and into storage. */
 export function createTrackingService(
@@ -75,7 +85,7 @@ export function createTrackingService(
         }
         if (kept.length === 0) return undefined;
         hike.unsavedFixes = hike.unsavedFixes.concat(kept);
-        return commit(hike, { guidance }, raised.filter(isStillNews)).told;
+        return commit(hike, { guidance }, dropStaleEvents(raised, guidance)).told;
     }
 
     return {
