@@ -50,13 +50,29 @@ test.each([970, 1100])('Yes at %d m puts the side trip into the route and its ti
     const before = finishAt();
     const extended = extendedBy(hiker.route, hiker.state, trip);
     hiker.route = guidedRoute(withCourse(hiker.route.plan, hiker.state, extended.course));
-    hiker.state = onNewRoute(hiker.state, extended.fromM);
+    hiker.state = onNewRoute(hiker.route, hiker.state, extended.fromM);
     expect(finishAt()).toBeGreaterThan(before + 5 * 60_000);
 
     hiker.walk(spot(0, northM), FORK, PEAK, FORK, spot(0, 2000), spot(0, 0));
     const passed = passagesOf(hiker.route.plan, hiker.state).map(({ name }) => name);
     expect(passed).toEqual(['Hut', 'Peak', 'Top', 'Hut']);
     expect([...hiker.heard('off-route'), ...hiker.heard('turned-back')]).toEqual([]);
+});
+
+test('a side trip that branches just before a reached hut is the next stop', () => {
+    const lineIndex = course.checkpoints[1].lineIndex - 1;
+    const [fork, peak] = [course.line[lineIndex], spot(400, 480)];
+    const beforeHut = courseThrough([fork, peak, fork], [landmark('Peak', 'summit', peak)]);
+    const hiker = hikerOn(course);
+    hiker.walk(spot(0, 0), fork);
+    const extended = extendedBy(hiker.route, hiker.state, {
+        ...trip,
+        lineIndex,
+        detour: beforeHut,
+    });
+    const route = guidedRoute(withCourse(hiker.route.plan, hiker.state, extended.course));
+    const state = onNewRoute(route, hiker.state, extended.fromM);
+    expect(outlookOf(route, state, hiker.now).next.checkpoint.name).toBe('Peak');
 });
 
 test('a side trip from a hut passes that hut once going and once coming back', () => {

@@ -88,10 +88,16 @@ export function withCourse(plan: HikePlan, state: Guidance, course: Course): Hik
 }
 
 /** Guidance starts afresh `atM` along a new route, and weighs its finish against the sunset again. */
-export function onNewRoute(state: Guidance, atM: number): Guidance {
+export function onNewRoute(route: GuidedRoute, state: Guidance, atM: number): Guidance {
     const { day } = state;
+    // A checkpoint that ticked itself on approach may now lie beyond a side trip.
+    const reached = { ...state.reached };
+    route.plan.course.checkpoints.forEach(({ id }, i) => {
+        if (!reached[id]?.byHand && route.checkpointsM[i] > atM + SAME_VISIT_M) delete reached[id];
+    });
     return {
         ...state,
+        reached,
         progress: progressFrom(atM),
         turnM: atM,
         wrongWay: false,

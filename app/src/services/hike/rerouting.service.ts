@@ -45,7 +45,11 @@ export function createReroutingService(
         const { guidance } = hike.state;
         const plan = hike.route ? withCourse(hike.route.plan, guidance, course) : barePlan(course);
         hike.route = guidedRoute({ ...plan, ...changes });
-        const { state, events } = passTime(hike.route, onNewRoute(guidance, fromM), clock.now());
+        const { state, events } = passTime(
+            hike.route,
+            onNewRoute(hike.route, guidance, fromM),
+            clock.now()
+        );
         return commit(hike, { guidance: state }, events);
     }
 
