@@ -32,14 +32,20 @@ test("the hiker's own trailhead is trusted", () => {
 });
 
 /** A place of `kind` is half an hour from the top, and a bus stop is three hours the other way. */
-function findExitName(kind, { usualIds = [], ownIds = [], clock = '12:00', hasBus = true } = {}) {
+function findExitName(
+    kind,
+    { usualIds = [], ownIds = [], clock = '12:00', hasBus = true, onPublicRoad = false } = {}
+) {
     const { trail, place } = ground({
         top: [0, 0, 700],
         near: [1500, 0, 500],
         village: [-11_000, 0, 100],
     });
     const trails = [trail('top', 'near', { kind: 'forest_road' }), trail('top', 'village')];
-    const places = [place('near', kind), ...(hasBus ? [place('village', 'bus')] : [])];
+    const places = [
+        { ...place('near', kind), onPublicRoad },
+        ...(hasBus ? [place('village', 'bus')] : []),
+    ];
     const area = createArea(trails, places, []);
     const reach = area.router().reachFrom({ segment: trails[0], at: 0 }, Infinity);
     const departureAt = Date.parse(`2025-08-01T${clock}:00+09:00`);
@@ -57,6 +63,10 @@ test.each(['trailhead', 'ropeway'])('a standard course confirms its %s', (kind) 
 test('a hut is an exit only for a hiker whose own route ends there', () => {
     expect(findExitName('hut', { usualIds: ['near'] })).toBe('village');
     expect(findExitName('hut', { ownIds: ['near'] })).toBe('near');
+});
+
+test('a low trailhead on a public road beats a distant bus stop', () => {
+    expect(findExitName('trailhead', { onPublicRoad: true })).toBe('near');
 });
 
 test('an unconfirmed trailhead is the exit if there is no other', () => {

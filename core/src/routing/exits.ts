@@ -44,8 +44,8 @@ const DESCENT_MIN_PER_M = 0.4;
  * end lies, the longer the gated road below it may be.
  */
 const UNCONFIRMED_PENALTY = { minutes: 120, minutesPerHeightM: 0.25 };
-/** A taxi or an ambulance can reach a public road, but has to be called. */
-const PUBLIC_ROAD_PENALTY_MIN = 90;
+/** A taxi or an ambulance can reach a public road, unless it has a gate that is not mapped. */
+const PUBLIC_ROAD_PENALTY_FACTOR = 0.5;
 /** A place that can be named to a taxi or the police is worth a few more steps. */
 const UNNAMED_PENALTY_MIN = 5;
 /** A hiker who arrives outside these hours, Japan time, would wait for the ropeway overnight. */
@@ -98,10 +98,10 @@ function isConfirmed(exit: Exit, arrivalAt: number | null): boolean {
 
 function getPenaltyMinutes(exit: Exit, arrivalAt: number | null): number {
     if (isConfirmed(exit, arrivalAt)) return exit.landmark.name === null ? UNNAMED_PENALTY_MIN : 0;
-    if (exit.landmark.onPublicRoad) return PUBLIC_ROAD_PENALTY_MIN;
     const { minutes, minutesPerHeightM } = UNCONFIRMED_PENALTY;
     const heightM = exit.spot.position[2] ?? 0;
-    return minutes + minutesPerHeightM * heightM + DESCENT_MIN_PER_M * exit.aboveValleyM;
+    const factor = exit.landmark.onPublicRoad ? PUBLIC_ROAD_PENALTY_FACTOR : 1;
+    return factor * (minutes + minutesPerHeightM * heightM) + DESCENT_MIN_PER_M * exit.aboveValleyM;
 }
 
 /**
