@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { JUDGED_MS, movingMsOf } from '../track/measure';
+import { MINUTE_MS } from '../time/japanTime';
+import { getMovingMs, isIntervalComplete } from '../track/movingTime';
 import { movesLikeRide } from '../track/rides';
 import type { Emit } from './events';
 import { fixSchema, metresApart, trackPointOf, type Fix } from './fix';
@@ -40,14 +41,17 @@ export function followMotion(motion: Motion, fix: Fix, emit: Emit): Motion {
     }
 
     const spanMs = fix.at - minute.at;
-    if (spanMs >= JUDGED_MS) {
-        const movedM = metresApart(minute, fix);
+    const movedM = metresApart(minute, fix);
+    if (isIntervalComplete(movedM, spanMs)) {
         minutesInVehicle = isVehicleSpeed(movedM, spanMs) ? minutesInVehicle + 1 : 0;
         if (movesLikeRide(trackPointOf(minute), trackPointOf(fix))) walkedM = beforeMinuteM;
-        else if (minutesInVehicle === 0) movingMs += movingMsOf(movedM, spanMs);
+        else if (minutesInVehicle === 0) movingMs += getMovingMs(movedM, spanMs);
         if (minutesInVehicle === VEHICLE_MINUTES) emit({ type: 'in-vehicle' });
         minute = fix;
         beforeMinuteM = walkedM;
+    } else if (spanMs >= MINUTE_MS) {
+        // A vehicle suppresses repeated alerts, so one stationary minute must reset the count.
+        minutesInVehicle = 0;
     }
     return { walkedM, movingMs, marks: { step, minute, beforeMinuteM }, minutesInVehicle };
 }

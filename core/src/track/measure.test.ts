@@ -95,6 +95,18 @@ describe('what was not walked', () => {
     });
 });
 
+describe('moving time', () => {
+    test('includes a steep climb at 5 m of horizontal distance a minute', () => {
+        const steepClimb = { seconds: 3600, northMps: 5 / 60, riseMps: 0.05 };
+        expect(measureTrack([recording([steepClimb, CLIMB])]).movingMin).toBe(120);
+    });
+
+    test('excludes a rest during which the position drifts 3 m a minute', () => {
+        const rest = { seconds: 540, northMps: 3 / 60 };
+        expect(measureTrack([recording([CLIMB, rest, CLIMB])]).movingMin).toBe(120);
+    });
+});
+
 describe('trimming', () => {
     const drive = { seconds: 600, northMps: 12 };
 

@@ -1,7 +1,8 @@
 import { sumClimb } from './climb';
 import { smoothedHeights } from './heights';
-import { distancesAlong, stepM } from './lines';
-import type { Track, TrackPoint } from './model';
+import { distancesAlong } from './lines';
+import type { Track } from './model';
+import { sumMovingMs } from './movingTime';
 import { walkedParts } from './rides';
 
 /** Whole metres and minutes. What the track lacks the heights or times for is null. */
@@ -14,35 +15,6 @@ interface TrackMeasure {
     movingMin: number | null;
     startedAt: number | null;
     endedAt: number | null;
-}
-
-/** Long enough for a walker to outrun the receiver's wander. */
-export const JUDGED_MS = 60_000;
-const RESTING_MPS = 0.12;
-/** A slow stretch held both a rest and a walk: this pace tells how much of it was walked. */
-const SLOW_WALK_MPS = 0.5;
-const WANDER_M = 15;
-
-/** How much of a span was spent walking, given how far apart its two ends are. */
-export function movingMsOf(movedM: number, spanMs: number): number {
-    if (movedM * 1000 >= RESTING_MPS * spanMs) return spanMs;
-    return movedM > WANDER_M ? (movedM / SLOW_WALK_MPS) * 1000 : 0;
-}
-
-function movingMs(segment: readonly TrackPoint[]): number {
-    let total = 0;
-    let from: TrackPoint | null = null;
-    for (let i = 0; i < segment.length; i++) {
-        const to = segment[i];
-        if (to.t === null) continue;
-        const spanMs = to.t - (from?.t ?? Infinity);
-        if (from && spanMs >= 0) {
-            if (spanMs < JUDGED_MS && i < segment.length - 1) continue;
-            total += movingMsOf(stepM(from, to), spanMs);
-        }
-        from = to;
-    }
-    return total;
 }
 
 function rangeOf(track: Track, field: 't' | 'ele'): [number, number] | [null, null] {
@@ -68,7 +40,7 @@ export function measureTrack(track: Track): TrackMeasure {
         sums.distanceM += alongM[segment.length - 1];
         sums.gainM += climb?.gainM ?? 0;
         sums.lossM += climb?.lossM ?? 0;
-        sums.movingMs += movingMs(segment);
+        sums.movingMs += sumMovingMs(segment);
     }
     const [lowestM, highestM] = rangeOf(track, 'ele');
     const [startedAt, endedAt] = rangeOf(track, 't');
