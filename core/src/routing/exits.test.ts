@@ -2,7 +2,7 @@ import { ground } from '../network/testing/ground';
 import { createArea } from './area';
 import { bestWayOut, exitsOf } from './exits';
 
-function wayDownFrom(lodgeM: number) {
+function findExitNameFromLodge(lodgeM: number) {
     const { trail, place } = ground({
         top: [0, 0, lodgeM + 200],
         lodge: [1000, 0, lodgeM],
@@ -20,8 +20,8 @@ function wayDownFrom(lodgeM: number) {
 }
 
 test('a usual trailhead at a roadless hut is a way down in a valley, but not on a ridge', () => {
-    expect(wayDownFrom(800)).toBe('lodge');
-    expect(wayDownFrom(2400)).toBe('village');
+    expect(findExitNameFromLodge(800)).toBe('lodge');
+    expect(findExitNameFromLodge(2400)).toBe('village');
 });
 
 test("the hiker's own trailhead is trusted", () => {
@@ -29,6 +29,16 @@ test("the hiker's own trailhead is trusted", () => {
     const area = createArea([trail('top', 'gate')], [place('gate', 'trailhead')], []);
     expect(exitsOf(area)[0].served).toBe(false);
     expect(exitsOf(area, ['gate'])[0].served).toBe(true);
+});
+
+test.each([
+    ['pass', 'path'],
+    ['junction', 'forest_road'],
+    ['hut', 'forest_road'],
+])("a %s on a high %s is no exit, even if the hiker's route ends there", (placeKind, kind) => {
+    const { trail, place } = ground({ top: [0, 0, 3100], ridge: [1000, 0, 3000] });
+    const area = createArea([trail('top', 'ridge', { kind })], [place('ridge', placeKind)], []);
+    expect(exitsOf(area, [], ['ridge'])).toEqual([]);
 });
 
 /** A place of `kind` is half an hour from the top, and a bus stop is three hours the other way. */

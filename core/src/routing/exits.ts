@@ -55,7 +55,10 @@ const isRoad = ({ kind }: TrailSegment) => kind === 'paved' || kind === 'forest_
 
 type PlaceIds = readonly (string | null)[];
 
-/** `ownIds` are the ends of the hiker's own route, which may be huts or junctions. */
+/**
+ * `ownIds` are the ends of the hiker's own route. One that is neither a trailhead nor in `usualIds`
+ * may be a hut or a junction on a ridge, so it is an exit only in a valley.
+ */
 export function exitsOf(area: Area, usualIds: PlaceIds = [], ownIds: PlaceIds = []): Exit[] {
     const listLandmarks = (...kinds: CheckpointKind[]) =>
         area.landmarks.filter(({ kind }) => kinds.includes(kind));
@@ -64,15 +67,15 @@ export function exitsOf(area: Area, usualIds: PlaceIds = [], ownIds: PlaceIds = 
     const hutsNear = pointFinder(listLandmarks('hut').map(lngLatOf));
     const transportNear = pointFinder(transport.map(lngLatOf));
     const ropewaysNear = pointFinder(ropeways.map(lngLatOf));
-    const isOwn = ({ placeId }: Landmark) => ownIds.some((id) => id === placeId);
+    const isAmong = (ids: PlaceIds, { placeId }: Landmark) => ids.some((id) => id === placeId);
     const trailheads = area.landmarks.filter(
-        (landmark) => landmark.kind === 'trailhead' || isOwn(landmark)
+        (landmark) => landmark.kind === 'trailhead' || isAmong(ownIds, landmark)
     );
     return [...trailheads, ...ropeways, ...transport].flatMap((landmark) => {
         const point = lngLatOf(landmark);
         const [spot] = footingsAt(area, point, EXIT_RADIUS_M);
         if (!spot) return [];
-        const usual = isOwn(landmark) || usualIds.some((id) => id === landmark.placeId);
+        const usual = isAmong(ownIds, landmark) || isAmong(usualIds, landmark);
         const hasTransport = transportNear(point, SERVED_WITHIN_M).length > 0;
         const needsRopeway = !hasTransport && ropewaysNear(point, SERVED_WITHIN_M).length > 0;
         const hasHut = hutsNear(spot.position, BESIDE_M).length > 0;
@@ -80,8 +83,10 @@ export function exitsOf(area: Area, usualIds: PlaceIds = [], ownIds: PlaceIds = 
         if (hasTransport || needsRopeway) return exit;
         const roadless =
             !landmark.onPublicRoad && !area.snapper.nearest(spot.position, BESIDE_M, isRoad);
-        const valleyM = VALLEY_M[Number(hasHut) + Number(roadless)];
+        const isTrailhead = landmark.kind === 'trailhead' || isAmong(usualIds, landmark);
+        const valleyM = VALLEY_M[Number(hasHut || !isTrailhead) + Number(roadless)];
         const aboveValleyM = Math.max((spot.position[2] ?? 0) - valleyM, 0);
+        if (!isTrailhead && aboveValleyM > 0) return [];
         if (usual && !(hasHut && roadless && aboveValleyM > 0)) return exit;
         return { ...exit, served: false, aboveValleyM };
     });
