@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../time/japanTime';
 import type { Emit } from './events';
 import { metresApart, type Fix } from './fix';
+import { stayingSince } from './outlook';
 import { FASTEST_PACE, restartPaceSample, samplePace } from './pace';
 import { windingM } from './progress';
 import { minutesAt, type GuidedRoute } from './route';
@@ -67,15 +68,22 @@ function untickAhead(route: GuidedRoute, { reached, progress, turnedBackAt }: Gu
     return { reached: kept, turnedBackAt: null };
 }
 
-/** Whether a fast hiker could have reached the next top between the previous fix and `fix`. */
-function couldHideTop(route: GuidedRoute, before: Guidance, fix: Fix): boolean {
-    const { atM, weighedAt } = before.progress;
+/**
+ * Whether a fast hiker could have walked over the next top between the previous fix and `fix`.
+ * A pause or a night at a hut is not walking time.
+ */
+function couldHavePassedTop(route: GuidedRoute, before: Guidance, state: Guidance, fix: Fix) {
+    const { atM: fromM, weighedAt } = before.progress;
     const previousFix = before.outlierFilter.acceptedFix;
     if (!weighedAt || !previousFix) return true;
-    const gapMinutes = (fix.at - previousFix.at) / MINUTE_MS;
-    const leg = gapMinutes > 1 && route.legs.find(({ topM }) => topM > atM);
-    if (!leg) return false;
-    return gapMinutes > FASTEST_PACE * (minutesAt(route, leg.topM) - minutesAt(route, atM));
+    const resumedAt = before.gaps[before.gaps.length - 1]?.to ?? -Infinity;
+    const gapMinutes = (fix.at - Math.max(previousFix.at, resumedAt)) / MINUTE_MS;
+    const leg = gapMinutes > 1 && route.legs.find(({ topM }) => topM > fromM);
+    if (!leg || stayingSince(route, before) !== null) return false;
+    const maxCourseMinutes = minutesAt(route, fromM) + gapMinutes / FASTEST_PACE;
+    return state.progress.guesses.some(
+        ({ atM }) => atM >= leg.topM && minutesAt(route, atM) <= maxCourseMinutes
+    );
 }
 
 /** The progress has moved to another part of the route, such as from the way up to the way down. */
@@ -116,7 +124,9 @@ export function followAdvance(
 ): Guidance {
     const { atM: fromM, weighedAt } = before.progress;
     const { atM } = state.progress;
-    const trackedFromM = couldHideTop(route, before, fix) ? atM : Math.min(atM, state.trackedFromM);
+    const trackedFromM = couldHavePassedTop(route, before, state, fix)
+        ? atM
+        : Math.min(atM, state.trackedFromM);
     const walkableM = weighedAt ? windingM(metresApart(weighedAt, fix)) + REACHED_M : 0;
     const leapM = Math.max(0, Math.abs(atM - fromM) - walkableM);
     if (leapM > TURN_M) return followLeap(route, before, { ...state, trackedFromM }, fix, emit);

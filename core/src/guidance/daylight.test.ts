@@ -2,6 +2,7 @@ import { newItinerary } from '../plan/itinerary';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/japanTime';
 import { beginPause, endPause, markDescent, reachCheckpoint } from './commands';
 import { hikePlanOf } from './plan';
+import { onNewRoute } from './reroute';
 import { guidedRoute } from './route';
 import { FRESH_GUIDANCE } from './state';
 import { passTime } from './step';
@@ -127,3 +128,20 @@ test.each([
     hiker.stand(spot(0, northM), 60);
     expect(reasons(hiker)).toEqual(['late-finish', ...expected]);
 });
+
+test.each([
+    ['climbed on', 1000, 1],
+    ['descended', 200, 0],
+])(
+    'a change of route remembers that a hiker %s after Descent',
+    (_action, northM, expectedCount) => {
+        const hiker = hikerOn(course, {}, '17:00');
+        hiker.walk(spot(0, 0), spot(0, 500));
+        hiker.state = markDescent(hiker.state, hiker.now);
+        hiker.walk(spot(0, 490), spot(0, northM));
+        hiker.state = onNewRoute(hiker.route, hiker.state, hiker.state.progress.atM);
+        hiker.stand(spot(0, northM), 60);
+        const warnings = reasons(hiker).filter((reason) => reason === 'not-descending');
+        expect(warnings).toHaveLength(expectedCount);
+    }
+);

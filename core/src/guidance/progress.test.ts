@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { projectOnLine } from '../geo/line';
-import { reachCheckpoint } from './commands';
+import { HOUR_MS, MINUTE_MS } from '../time/japanTime';
+import { beginPause, endPause, reachCheckpoint } from './commands';
 import { outlookOf } from './outlook';
 import { indexLine, nearestPassBeyond } from './passes';
 import { passagesOf } from './reroute';
@@ -87,10 +88,44 @@ test('a start on the way down is not announced as turning back', () => {
 test('a top that was passed during a gap in the fixes is not announced as turning back', () => {
     const hiker = hikerOn(roundTrip());
     hiker.walk(spot(0, 0), spot(0, 1700));
-    hiker.now += 30 * 60_000;
+    hiker.now += 30 * MINUTE_MS;
     hiker.walk(spot(0, 1700), spot(0, 1300));
     expect(hiker.remainingM()).toBe(1300);
     expect(hiker.heard('turned-back')).toEqual([]);
+});
+
+describe('leaving a hut downhill is announced as turning back', () => {
+    const course = roundTrip();
+
+    function walkToHut(planChanges = {}) {
+        const hiker = hikerOn(course, planChanges);
+        hiker.walk(spot(0, 0), spot(0, 1000));
+        return hiker;
+    }
+
+    test('after a rest without fixes that is too short to visit the top', () => {
+        const hiker = walkToHut();
+        hiker.now += 20 * MINUTE_MS;
+        hiker.walk(spot(0, 1000), spot(0, 600));
+        expect(hiker.heard('turned-back')).toHaveLength(1);
+    });
+
+    test('after stopping for the night', () => {
+        const hiker = walkToHut();
+        const paused = beginPause(hiker.state, 'night', hiker.now);
+        hiker.now += 22 * HOUR_MS;
+        hiker.state = endPause(paused, hiker.now);
+        hiker.walk(spot(0, 1000), spot(0, 600));
+        expect(hiker.heard('turned-back')).toHaveLength(1);
+    });
+
+    test('after a planned night without fixes', () => {
+        const hutId = course.checkpoints[1].id;
+        const hiker = walkToHut({ schedule: { [hutId]: { at: 0, nextDayStart: '04:00' } } });
+        hiker.now += 22 * HOUR_MS;
+        hiker.walk(spot(0, 1000), spot(0, 600));
+        expect(hiker.heard('turned-back')).toHaveLength(1);
+    });
 });
 
 test('noisy fixes announce a turn back once', () => {

@@ -89,12 +89,14 @@ export function withCourse(plan: HikePlan, state: Guidance, course: Course): Hik
 
 /** Guidance starts afresh `atM` along a new route, and weighs its finish against the sunset again. */
 export function onNewRoute(route: GuidedRoute, state: Guidance, atM: number): Guidance {
-    const { day } = state;
+    const { day, descentFromM, progress } = state;
     // A checkpoint that ticked itself on approach may now lie beyond a side trip.
     const reached = { ...state.reached };
     route.plan.course.checkpoints.forEach(({ id }, i) => {
         if (!reached[id]?.byHand && route.checkpointsM[i] > atM + SAME_VISIT_M) delete reached[id];
     });
+    // A mistaken Descent must not silence the warnings again, so the advance since it is kept.
+    const keepsAdvance = descentFromM !== null && route.legs.some(({ topM }) => topM > atM);
     return {
         ...state,
         reached,
@@ -102,7 +104,7 @@ export function onNewRoute(route: GuidedRoute, state: Guidance, atM: number): Gu
         turnM: atM,
         wrongWay: false,
         turnedBackAt: null,
-        descentFromM: null,
+        descentFromM: keepsAdvance ? atM - (progress.atM - descentFromM) : null,
         deviation: ON_ROUTE,
         sleptAtM: atM === 0 ? null : state.sleptAtM,
         offeredTripId: null,

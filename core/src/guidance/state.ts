@@ -30,7 +30,7 @@ export const guidanceSchema = z.object({
     gaps: z.array(z.object({ from: z.number(), to: z.number() })),
     sleptAtM: z.number().nullable(),
     descentAt: z.number().nullable(),
-    /** The progress on this route at which the hiker pressed Descent. */
+    /** The progress on this route at which the hiker pressed Descent; null after Go back. */
     descentFromM: z.number().nullable(),
     /** The present Japanese day, and which of its warnings have been given. */
     day: z

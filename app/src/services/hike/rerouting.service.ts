@@ -16,6 +16,7 @@ import { offeredTrip } from '@yamashiori/core/guidance/sideTrips';
 import { passTime } from '@yamashiori/core/guidance/step';
 import { walkedTrack } from '@yamashiori/core/guidance/walkedTrack';
 import { Refusal } from '@yamashiori/core/refusal';
+import { pointCount } from '@yamashiori/core/track/lines';
 import type { Track } from '@yamashiori/core/track/model';
 import type { HikeParts } from './commit';
 import type { Given } from './given';
@@ -55,8 +56,8 @@ export function createReroutingService(
 
     /** Retraces `track`. Mapped trails replace it beyond a gap, or if it is one-way. */
     async function findWayBack(track: Track) {
+        if (pointCount(track) < 2) throw new Refusal('hike.errors.notWalked');
         const line = wayBack(track);
-        if (track.flat().length < 2) throw new Refusal('hike.errors.notWalked');
         const end = line[line.length - 1];
         const segmentStarts = track.map(([first]) => lngLatOf(first));
         const start =
@@ -105,7 +106,7 @@ export function createReroutingService(
                 way === 'walked' ? await findWayBack(track) : await findWayDown(hike, track);
             if (!course) throw new Refusal('hike.errors.noWayDown');
             const { title = null, titleRomaji = null } = hike.route?.plan.course ?? {};
-            const guidance = { ...hike.state.guidance, descentAt: clock.now() };
+            const guidance = { ...hike.state.guidance, descentAt: clock.now(), descentFromM: null };
             const notices = hike.state.notices.filter(({ type }) => type === 'low-battery');
             hike.state = { ...hike.state, guidance, notices };
             await switchTo(hike, { ...course, title, titleRomaji }, { dayEndsAt: [] }).saved;
