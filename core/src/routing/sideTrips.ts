@@ -22,6 +22,12 @@ export interface SideTrip {
     detour: Course;
 }
 
+/** Returns the mountain id within a side trip's `id`, or null for a trip to a hut. */
+export function parseMountainId(tripId: string): string | null {
+    const [kind, goalId] = tripId.split(':');
+    return kind === 'summit' ? goalId : null;
+}
+
 export const SIDE_TRIP_REACH_M = 2000;
 const MOST_MINUTES_OUT = { summit: 45, hut: 20 };
 const LEAST_MINUTES_OUT = 1;

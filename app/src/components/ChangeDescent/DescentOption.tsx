@@ -6,6 +6,7 @@ import { Icon } from '../Icon/Icon';
 import { PLACE_ICONS } from '../Icon/placeIcons';
 import { Column, Row } from '../Layout/Layout';
 import { Tag } from '../Tag/Tag';
+import { Romaji } from '../Romaji/Romaji';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { stylesheet } from './style';
@@ -33,6 +34,7 @@ export function DescentOption({ descent, present, chosen, onChoose }: DescentOpt
                 <Icon name={PLACE_ICONS[end.kind]} />
                 <Column fill>
                     <Text type="strong">{names.place(end)}</Text>
+                    <Romaji text={names.getRomaji(end)} />
                     {descent.via !== null && (
                         <Text type="small" color="muted">
                             {t('trails.descent.via', { via: descent.via })}

@@ -4,20 +4,21 @@ import { View } from 'react-native';
 import { useWording } from '../../providers/WordingProvider';
 import { useStyles } from '../../theme/useStyles';
 import { PlaceMarker } from '../Icon/PlaceMarker';
-import { Row } from '../Layout/Layout';
+import { Column, Row } from '../Layout/Layout';
+import { Romaji } from '../Romaji/Romaji';
 import { Text } from '../Text/Text';
 import { stylesheet } from './style';
 
 function Stop({ checkpoint }: { checkpoint: Checkpoint }) {
-    const styles = useStyles(stylesheet);
     const { format, names } = useWording();
     const isSummit = checkpoint.kind === 'summit';
     return (
         <Row gap="m">
             <PlaceMarker kind={checkpoint.kind} />
-            <Text type={isSummit ? 'strong' : 'body'} style={styles.name}>
-                {names.place(checkpoint)}
-            </Text>
+            <Column fill>
+                <Text type={isSummit ? 'strong' : 'body'}>{names.place(checkpoint)}</Text>
+                <Romaji text={names.getRomaji(checkpoint)} />
+            </Column>
             <Text type="small" color="muted">
                 {format.height(checkpoint.eleM)}
             </Text>

@@ -12,5 +12,4 @@ export const stylesheet = (colors: Colors) =>
             borderLeftWidth: 2,
             borderColor: colors.progress,
         },
-        name: { flex: 1 },
     });

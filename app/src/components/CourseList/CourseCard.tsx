@@ -5,6 +5,8 @@ import { useCatalogPrefetch } from '../../store/catalog.queries';
 import { useWording } from '../../providers/WordingProvider';
 import { Card } from '../Card/Card';
 import { CourseFigures } from '../Figures/Figures';
+import { Column } from '../Layout/Layout';
+import { Romaji } from '../Romaji/Romaji';
 import { Text } from '../Text/Text';
 import { CourseTags } from './CourseTags';
 
@@ -21,7 +23,10 @@ export const CourseCard = memo(function CourseCard({ course }: { course: CourseS
     }, [prefetch, course.id]);
     return (
         <Card testID="course" onPress={() => navigate('CourseDetail', { courseId: course.id })}>
-            <Text type="heading">{names.course(course)}</Text>
+            <Column>
+                <Text type="heading">{names.course(course)}</Text>
+                <Romaji text={names.getCourseRomaji(course)} />
+            </Column>
             <CourseTags course={course} />
             <CourseFigures course={course} />
         </Card>

@@ -39,7 +39,7 @@ export function Concern({ event, hike: view, onOpen }: ConcernProps) {
     const wording = useWording();
     const { t } = wording;
     const powerSaving = useAppSelector((state) => state.settings.powerSaving);
-    const alert = alertFor(wording, event, view.now);
+    const alert = alertFor(wording, event, view.now, view.guidance.offeredTripId);
     if (!alert) return null;
 
     const confirmRoute = () => showToast(t('hike.marked.rerouted'));

@@ -6,6 +6,7 @@ import { useStyles } from '../../theme/useStyles';
 import { Icon } from '../Icon/Icon';
 import { PLACE_ICONS } from '../Icon/placeIcons';
 import { Column, Row } from '../Layout/Layout';
+import { Romaji } from '../Romaji/Romaji';
 import { Tag } from '../Tag/Tag';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -59,6 +60,7 @@ export function NextStop({
                     <Text type="heading" numberOfLines={2}>
                         {names.place(checkpoint)}
                     </Text>
+                    <Romaji text={names.getRomaji(checkpoint)} />
                 </Column>
                 <Text type="title" role={undefined} color="figure">
                     {format.clock(expectedAt)}

@@ -6,6 +6,7 @@ import { useStyles } from '../../theme/useStyles';
 import { Icon } from '../Icon/Icon';
 import { PLACE_ICONS } from '../Icon/placeIcons';
 import { Column, Row } from '../Layout/Layout';
+import { Romaji } from '../Romaji/Romaji';
 import { Sheet } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
 import { stylesheet } from './style';
@@ -25,6 +26,7 @@ function StopRow({ checkpoint, plannedAt, reachedAt, expectedAt }: Route['stops'
             />
             <Column fill>
                 <Text type="strong">{names.place(checkpoint)}</Text>
+                <Romaji text={names.getRomaji(checkpoint)} />
                 {plannedAt !== null && (
                     <Text type="small" color="muted">
                         {t('hike.times.planned', { time: format.clock(plannedAt) })}

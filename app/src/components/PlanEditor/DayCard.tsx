@@ -75,6 +75,7 @@ export function DayCard({ course, timetable: { days, stops }, dayIndex }: DayCar
                             key={checkpoint.id}
                             index={firstIndex + offset}
                             place={names.place(checkpoint)}
+                            romaji={names.getRomaji(checkpoint)}
                             kind={checkpoint.kind}
                             eleM={checkpoint.eleM}
                             startsDay={offset === 0}

@@ -7,6 +7,7 @@ import { useStyles } from '../../theme/useStyles';
 import { Icon } from '../Icon/Icon';
 import { PlaceMarker } from '../Icon/PlaceMarker';
 import { Column, Row } from '../Layout/Layout';
+import { Romaji } from '../Romaji/Romaji';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useEditedPlan } from './EditedPlan';
@@ -17,6 +18,7 @@ import { usePlanEdit } from './usePlanEdit';
 interface PlaceProps extends Pick<PlanCheckpoint, 'kind' | 'eleM'> {
     index: number;
     place: string;
+    romaji: string | null;
     startsDay: boolean;
     endsDay: boolean;
 }
@@ -34,23 +36,27 @@ const Rail = memo(function Rail({ kind, startsDay, endsDay }: PlaceProps) {
     );
 });
 
-const Place = memo(function Place({ index, place, kind, eleM, startsDay, endsDay }: PlaceProps) {
+const Place = memo(function Place(props: PlaceProps) {
+    const { index, place, romaji, kind, eleM, startsDay, endsDay } = props;
     const { t, format } = useWording();
     const styles = useStyles(stylesheet);
     const edit = usePlanEdit();
     const sleeps = kind === 'hut' || kind === 'camp';
     return (
         <Row gap="xs" style={styles.place}>
-            <Row fill wrap style={styles.tight}>
-                <Text type="strong" style={styles.shrink}>
-                    {place}
-                </Text>
-                {eleM !== null && (
-                    <Text type="label" color="muted">
-                        {format.height(eleM)}
+            <Column fill>
+                <Row wrap style={styles.tight}>
+                    <Text type="strong" style={styles.shrink}>
+                        {place}
                     </Text>
-                )}
-            </Row>
+                    {eleM !== null && (
+                        <Text type="label" color="muted">
+                            {format.height(eleM)}
+                        </Text>
+                    )}
+                </Row>
+                <Romaji text={romaji} />
+            </Column>
             {!startsDay && !endsDay && (
                 <Touchable
                     aria-label={t('planning.editor.stayAt', { place })}
@@ -107,11 +113,11 @@ type StopRowProps = Omit<PlaceProps, 'endsDay'> &
 
 /** An edit moves the times of every later row, and only their clocks are drawn again. */
 export const StopRow = memo(function StopRow(props: StopRowProps) {
-    const { index, place, kind, eleM, startsDay, nextPlace } = props;
+    const { index, place, romaji, kind, eleM, startsDay, nextPlace } = props;
     const styles = useStyles(stylesheet);
     const scale = useTextScale();
     const beside = scale <= LARGE_TEXT_SCALE;
-    const stop = { index, place, kind, eleM, startsDay, endsDay: nextPlace === null };
+    const stop = { index, place, romaji, kind, eleM, startsDay, endsDay: nextPlace === null };
     const clocks = <Clocks {...stop} />;
     return (
         <View testID="stop" style={styles.stop}>

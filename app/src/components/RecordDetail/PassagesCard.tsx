@@ -6,6 +6,7 @@ import { useStyles } from '../../theme/useStyles';
 import { Card } from '../Card/Card';
 import { Column, Row } from '../Layout/Layout';
 import { useLargeText } from '../Records/useLargeText';
+import { Romaji } from '../Romaji/Romaji';
 import { Text } from '../Text/Text';
 import { findDayHeadings } from './dayHeadings';
 import { stylesheet } from './style';
@@ -50,6 +51,7 @@ function PassageRow({ passage, clockWidth }: { passage: Passage; clockWidth: num
         >
             <Column fill={!isLarge} style={isLarge && styles.wholeLine}>
                 <Text>{names.place(passage)}</Text>
+                <Romaji text={names.getRomaji(passage)} />
                 <Text type="label" color={(lateMin ?? 0) > 0 ? 'warning' : 'muted'}>
                     {verdict()}
                 </Text>

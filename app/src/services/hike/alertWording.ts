@@ -1,4 +1,5 @@
 import type { EventOf, GuidanceEvent } from '@yamashiori/core/guidance/events';
+import { parseMountainId } from '@yamashiori/core/routing/sideTrips';
 import type { HikeAction, Note } from '../../interfaces/hike/alerts';
 import type { Wording } from '../../locales/wording';
 
@@ -39,6 +40,11 @@ function spokenDistance({ t, format }: Wording, metres: number): string {
     return t(`hike.spoken.${symbol}`, { amount });
 }
 
+function getSpokenTripName({ names }: Wording, name: string, tripId: string | null): string {
+    const mountainId = tripId === null ? null : parseMountainId(tripId);
+    return names.getRomaji({ name, mountainId }) ?? name;
+}
+
 function sunsetTexts({ t, format }: Wording, event: EventOf<'sunset'>, now: number) {
     const key = now >= event.sunsetAt ? 'after-dark' : event.reason;
     const times = { sunset: format.clock(event.sunsetAt), finish: format.clock(event.finishAt) };
@@ -73,7 +79,12 @@ export function plainAlert(wording: Wording, key: keyof typeof PLAIN_ALERTS): Al
 }
 
 /** The words for an event, on the screen, on the lock screen and aloud. A checkpoint has none. */
-export function alertFor(wording: Wording, event: GuidanceEvent, now: number): Alert | null {
+export function alertFor(
+    wording: Wording,
+    event: GuidanceEvent,
+    now: number,
+    offeredTripId: string | null = null
+): Alert | null {
     const { t, format } = wording;
     switch (event.type) {
         case 'checkpoint':
@@ -94,7 +105,7 @@ export function alertFor(wording: Wording, event: GuidanceEvent, now: number): A
                 id: 'side-trip',
                 title: t('hike.alerts.side-trip.title'),
                 body: t('hike.alerts.side-trip.body', {
-                    name: event.name,
+                    name: getSpokenTripName(wording, event.name, offeredTripId),
                     extra: t('hike.spoken.minutes', { amount: event.extraMinutes }),
                     finish: format.clock(event.finishAt),
                 }),

@@ -35,7 +35,8 @@ export function createCommit(
     }
 
     async function send(hike: LiveHike, event: GuidanceEvent): Promise<void> {
-        const alert = alertFor(settings.wording(), event, adapters.clock.now());
+        const { offeredTripId } = hike.state.guidance;
+        const alert = alertFor(settings.wording(), event, adapters.clock.now(), offeredTripId);
         if (alert) await alerts.send(alert);
         hike.state = {
             ...hike.state,

@@ -18,7 +18,7 @@ function statusOf({ t, format, names }: Wording, { route, state }: LiveHike, now
     const { next } = outlookOf(route, guidance, now);
     if (!next) return t('hike.status.arrived');
     return t('hike.status.next', {
-        name: names.place(next.checkpoint),
+        name: names.getRomaji(next.checkpoint) ?? names.place(next.checkpoint),
         time: format.clock(next.expectedAt),
     });
 }
