@@ -21,6 +21,19 @@ test.each([
     expect(splitSegment([...WALK, ...laterWalk])).toEqual([[WALK], [laterWalk]]);
 });
 
+test('splits before a segment whose first point has no time', () => {
+    const [firstPoint, ...laterPoints] = shiftWalk(30, 1);
+    const track = [WALK, [{ ...firstPoint, t: null }, ...laterPoints]];
+    const hikes = hikesOfTracks([{ name: null, note: '', track }], null);
+    expect(hikes).toMatchObject(track.map((segment) => ({ track: [segment] })));
+});
+
+test('clears one wrong time instead of splitting at it', () => {
+    const setMiddleTime = (t) =>
+        WALK.map((point, index) => (index === 5 ? { ...point, t } : point));
+    expect(splitSegment(setMiddleTime(DAWN - 7168 * DAY_MS))).toEqual([[setMiddleTime(null)]]);
+});
+
 test('keeps a traverse whose logger was off for a day', () => {
     const points = [...WALK, ...shiftWalk(2, 0.2)];
     expect(splitSegment(points)).toEqual([[points]]);

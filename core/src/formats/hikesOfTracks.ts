@@ -1,16 +1,10 @@
-import { DAY_MS, HOUR_MS, japanDate, MINUTE_MS } from '../time/japanTime';
-import { pointCount, stepM } from '../track/lines';
-import type { Track, TrackPoint } from '../track/model';
-import { removePlaceholders } from '../track/strayFixes';
+import { japanDate, MINUTE_MS } from '../time/japanTime';
+import { stepM } from '../track/lines';
+import type { Track } from '../track/model';
+import { MAX_NIGHT_MS, splitIntoTrips } from '../track/trips';
 import type { FoundHike } from './found';
 import type { GpxTrack } from './gpx/model';
 
-/** A logger that is never cleared keeps years in one track; no hike rests this long. */
-const LONGEST_REST_MS = 5 * DAY_MS;
-const NIGHT_MS = 22 * HOUR_MS;
-/** Further than a traverse covers while its logger is off. */
-const MAX_OVERNIGHT_DISTANCE_M = 50_000;
-const MIN_RECORDING_POINTS = 10;
 const RESUMES_WITHIN_M = 2000;
 const RIDES_WITHIN_M = 10_000;
 const BACK_AT_START_M = 300;
@@ -25,34 +19,6 @@ const isDefaultTitle = (title: string) => TIMESTAMP.test(title.replace(DEFAULT_T
 const firstOf = (track: Track) => track[0][0];
 const lastOf = (track: Track) => track[track.length - 1][track[track.length - 1].length - 1];
 
-function isNewTrip(previous: TrackPoint, next: TrackPoint): boolean {
-    if (previous.t === null || next.t === null) return false;
-    const gapMs = Math.abs(next.t - previous.t);
-    if (gapMs <= NIGHT_MS) return false;
-    return gapMs > LONGEST_REST_MS || stepM(previous, next) > MAX_OVERNIGHT_DISTANCE_M;
-}
-
-/** Splits a track between trips, also within a segment. */
-function splitIntoTrips({ track, ...labels }: GpxTrack): GpxTrack[] {
-    const trips: Track[] = [];
-    let previous: TrackPoint | undefined;
-    for (const segment of removePlaceholders(track)) {
-        segment.forEach((point, index) => {
-            if (!previous || isNewTrip(previous, point)) trips.push([]);
-            const trip = trips[trips.length - 1];
-            if (index === 0 || trip.length === 0) trip.push([]);
-            trip[trip.length - 1].push(point);
-            previous = point;
-        });
-    }
-    // A receiver may start a recording with the fix that it cached when it was last used.
-    const startsWithCachedFix =
-        trips.length > 1 &&
-        pointCount(trips[0]) === 1 &&
-        pointCount(trips[1]) >= MIN_RECORDING_POINTS;
-    return trips.slice(startsWithCachedFix ? 1 : 0).map((trip) => ({ ...labels, track: trip }));
-}
-
 /** Whether `next` is the way back, or the following day, of the hike so far. */
 function continues(hike: Track, next: Track): boolean {
     const [end, start] = [lastOf(hike), firstOf(next)];
@@ -61,7 +27,7 @@ function continues(hike: Track, next: Track): boolean {
     if (end.t === null || start.t === null) return resumes;
     if (start.t < end.t - 5 * MINUTE_MS) return false;
     if (japanDate(start.t) === japanDate(end.t)) return apartM < RIDES_WITHIN_M;
-    return resumes && start.t - end.t < NIGHT_MS;
+    return resumes && start.t - end.t < MAX_NIGHT_MS;
 }
 
 /** 大岩山（往路） and 大岩山（復路） are 大岩山. */
@@ -79,7 +45,10 @@ function sharedName(names: string[]): string | undefined {
 /** Sorts a file's tracks into hikes. `fileTitle` names a hike that is the file's only one. */
 export function hikesOfTracks(tracks: GpxTrack[], fileTitle: string | null): FoundHike[] {
     const hikes: { track: Track; names: Set<string>; notes: Set<string> }[] = [];
-    for (const { name, note, track } of tracks.flatMap(splitIntoTrips)) {
+    const trips = tracks.flatMap((gpxTrack) =>
+        splitIntoTrips(gpxTrack.track).map((track) => ({ ...gpxTrack, track }))
+    );
+    for (const { name, note, track } of trips) {
         if (hikes.length === 0 || !continues(hikes[hikes.length - 1].track, track)) {
             hikes.push({ track: [], names: new Set(), notes: new Set() });
         }

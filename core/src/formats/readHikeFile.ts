@@ -1,9 +1,11 @@
 import { Refusal } from '../refusal';
+import { isNewTrip } from '../track/trips';
 import { splitDateTime } from './csv/dates';
 import { readLogbook } from './csv/readLogbook';
 import { readPoints } from './csv/readPoints';
 import { cellOf, readTable, type Table } from './csv/table';
 import type { DateOrder, HikeFile } from './found';
+import type { GpxRoute, GpxTrack } from './gpx/model';
 import { readGpx } from './gpx/read';
 import { hikesOfTracks } from './hikesOfTracks';
 import { scalePacing, type Pacing } from './pacing';
@@ -13,11 +15,17 @@ const OTHER_FORMATS = /\.(xlsx?|numbers|ods|zip|gz|fit|tcx|km[lz]|pdf|jpe?g|png|
 const XML_START = /^\W*<(\?xml|gpx)/;
 const ROWS_TO_JUDGE_BY = 50;
 
+/** Times that do not fit one trip are when a planner created each point, and are dropped. */
+function convertRouteToTrack({ name, note, points }: GpxRoute): GpxTrack {
+    const hasCreationTimes = points.slice(1).some((point, i) => isNewTrip(points[i], point));
+    const segment = hasCreationTimes ? points.map((point) => ({ ...point, t: null })) : points;
+    return { name, note, track: [segment] };
+}
+
 /** Beside a track, a route is only the plan for it. */
 async function readGpxHikes(text: string, pacing: Pacing): Promise<HikeFile> {
     const { name, tracks, routes } = await readGpx(text, pacing);
-    const lines =
-        tracks.length > 0 ? tracks : routes.map((route) => ({ ...route, track: [route.points] }));
+    const lines = tracks.length > 0 ? tracks : routes.map(convertRouteToTrack);
     const hikes = hikesOfTracks(lines, name);
     if (hikes.length === 0) throw new Refusal('logbook.errors.noTrack');
     return { source: 'gpx', hikes, problems: [], dateQuestion: null };

@@ -12,6 +12,8 @@ const WEEKDAY =
 const ANNOTATION = /\([^)]{1,9}\)|\[[^\]]{1,9}\]|日帰り|(?<= )\d泊(\d日)?|^['’]/g;
 const CLOCK =
     /(?:^|[ t])(午前|午後)? ?(\d\d?)[:時](\d\d?)分?(?::?(\d\d?(?:\.\d+)?)秒?)? ?([ap]m|午前|午後)? ?(z|utc|jst|[+-]\d\d:?\d\d)?$/;
+/** In 2024/08/03-06:30, the hyphen does not start a range. */
+const HYPHEN_BEFORE_CLOCK = /(?<=[/.]\d\d?[/.]\d{1,4})-(?=\d\d?:)/;
 /** Each matches the end of a range, of which only the start is read. */
 const RANGE_ENDS = [
     // 2024/8/3〜5
@@ -63,7 +65,11 @@ function normalizeDateTime(cell: string): string {
         .normalize('NFKC')
         .toLowerCase()
         .replace(/[‐−ー]/g, '-');
-    text = text.replace(ANNOTATION, ' ').replace(WEEKDAY, ' ').trim();
+    text = text
+        .replace(HYPHEN_BEFORE_CLOCK, ' ')
+        .replace(ANNOTATION, ' ')
+        .replace(WEEKDAY, ' ')
+        .trim();
     for (const rangeEnd of RANGE_ENDS) text = text.replace(rangeEnd, '');
     return text.trim();
 }

@@ -22,6 +22,7 @@ describe('dates', () => {
     test.each([
         ['a time range with a hyphen', '日時,山名', '2024/8/3 6:30-15:00,燕岳'],
         ['a time range with a tilde', '日時,山名', '2024/8/3 6:30～15:00,燕岳'],
+        ['a hyphen after the date', '日時,山名', '2024/08/03-06:30:00,燕岳'],
         ['a negative UTC offset', '日時,山名', '2024-08-02T14:30-07:00,燕岳'],
         ['a UTC heading', 'Date (UTC),Mountain', '2024-08-02 21:30,Fuji'],
         [

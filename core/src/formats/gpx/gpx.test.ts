@@ -187,3 +187,14 @@ describe('writing', () => {
         );
     });
 });
+
+test('a route whose points were created on different dates is one hike without times', async () => {
+    const points = ['2019-01-01', '2021-05-01', '2020-03-01'].map(
+        (date, index) =>
+            `<rtept lat="36.0${index}" lon="138"><time>${date}T00:00:00Z</time></rtept>`
+    );
+    const { hikes } = await readHikeFile(
+        fileOf('a.gpx', `<gpx><rte>${points.join('')}</rte></gpx>`)
+    );
+    expect(hikes).toMatchObject([{ track: [[{ t: null }, { t: null }, { t: null }]] }]);
+});
