@@ -20,10 +20,9 @@ export function planSpan({ days: [{ startAt }], finishAt }: Timetable, wording: 
     return `${dayAndClock(startAt, wording)} → ${clockSince(startAt, finishAt, wording)}`;
 }
 
-export function tripLength(days: number, { t }: Wording): string {
-    return days === 1
-        ? t('planning.editor.dayHike')
-        : t('planning.editor.days', { days, nights: days - 1 });
+export function tripLength(days: number, isDayHike: boolean, { t }: Wording): string {
+    if (days > 1) return t('planning.editor.days', { days, nights: days - 1 });
+    return t(isDayHike ? 'planning.editor.dayHike' : 'planning.editor.noOvernightStop');
 }
 
 /** `1.0`, `1.2` or `1.15`. */

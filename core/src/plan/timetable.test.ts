@@ -3,7 +3,7 @@ import { japanInstant, MINUTE_MS } from '../time/japanTime';
 import { figuresBetween } from './dayFigures';
 import { changeCheckpoint, clockOf, departOn, newItinerary, stayAt } from './itinerary';
 import { dayClock, edited, leaving, roundTrip } from './testing/plans';
-import { summitDateOf, timetableOf } from './timetable';
+import { isDayHike, summitDateOf, timetableOf } from './timetable';
 
 const passings = (plan) =>
     timetableOf(plan).stops.map((stop) => `${clockOf(stop.arriveAt)}-${clockOf(stop.leaveAt)}`);
@@ -154,4 +154,20 @@ test.each([
         japanInstant(...now.split(' '))
     );
     expect(dayClock(Date.parse(departureAt))).toBe(expected);
+});
+
+describe('isDayHike', () => {
+    test.each([
+        ['five hours in daylight', true, leaving('2025-08-01 06:00')],
+        ['five hours that end after sunset', true, leaving('2025-08-01 15:00')],
+        ['five hours that pass midnight', false, leaving('2025-08-01 22:00')],
+        [
+            'twenty hours within one date',
+            false,
+            leaving('2025-08-01 02:00', () => ({ paceFactor: 4 })),
+        ],
+        ['a plan with a night', false, leaving('2025-08-01 06:00', stayAt(1))],
+    ])('%s: %s', (_description, expected, plan) => {
+        expect(isDayHike(timetableOf(plan))).toBe(expected);
+    });
 });

@@ -1,3 +1,4 @@
+import type { CourseSummary } from '../course/model';
 import { lngLatOf } from '../geo/point';
 import { daylightOn, type Daylight } from '../sun/daylight';
 import { DAY_MS, japanDate, japanInstant, MINUTE_MS } from '../time/japanTime';
@@ -11,6 +12,9 @@ export const BOARDING_MARGIN_MIN = 15;
 const EVENING = '18:00';
 /** A last ride before this hour leaves after midnight, at the end of the final day. */
 const FIRST_RIDES = '03:00';
+
+/** An itinerary whose course may lack its geometry, as in the list of saved plans. */
+type TimetableInput = Omit<Itinerary, 'course'> & { course: CourseSummary };
 
 export interface Stop {
     checkpoint: PlanCheckpoint;
@@ -54,7 +58,7 @@ export interface Timetable {
 }
 
 /** The first and last checkpoint of each day. A night's stop ends one day and starts the next. */
-export function dayRanges(checkpoints: readonly PlanCheckpoint[]): [first: number, last: number][] {
+function dayRanges(checkpoints: readonly PlanCheckpoint[]): [first: number, last: number][] {
     const ends = checkpoints.flatMap(({ nextDayStart }, index) =>
         index === checkpoints.length - 1 || (index > 0 && nextDayStart !== null) ? [index] : []
     );
@@ -83,7 +87,7 @@ function rideAfter(day: PlanDay, clock: string): number {
 }
 
 /** The course's own mountain if this day climbs it; otherwise its highest summit or high point. */
-function topOf(day: PlanDay, { course, checkpoints }: Itinerary): number | null {
+function topOf(day: PlanDay, { course, checkpoints }: TimetableInput): number | null {
     const height = (checkpoint: PlanCheckpoint) => checkpoint.eleM ?? 0;
     const endsM = Math.max(height(checkpoints[day.firstIndex]), height(checkpoints[day.lastIndex]));
     const passed = checkpoints
@@ -107,7 +111,7 @@ function turnBackFrom(stop: Stop, day: PlanDay, lastRideAt: number | null) {
 }
 
 /** When each checkpoint is reached and left. Pace multiplies walking, and never a break. */
-export function timetableOf(itinerary: Itinerary): Timetable {
+export function timetableOf(itinerary: TimetableInput): Timetable {
     const { checkpoints, paceFactor, lastRide } = itinerary;
     const stops: Stop[] = [];
     const days: PlanDay[] = [];
@@ -155,6 +159,13 @@ export function timetableOf(itinerary: Itinerary): Timetable {
     }
     const { finishAt, finishWithoutRestsAt } = lastDay;
     return { stops, days, finishAt, finishWithoutRestsAt, lastRideAt };
+}
+
+/** True for a single day that ends on the date of its start and is no longer than the daylight. */
+export function isDayHike({ days }: Timetable): boolean {
+    const [{ startAt, finishAt, sunriseAt, sunsetAt }] = days;
+    const endsOnStartDate = japanDate(finishAt) === japanDate(startAt);
+    return days.length === 1 && endsOnStartDate && finishAt - startAt <= sunsetAt - sunriseAt;
 }
 
 /** The day on which a mountain is climbed; the first day if the route has no such summit. */

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isSaved, type DraftPlan } from '@yamashiori/core/plan/model';
-import { timetableOf } from '@yamashiori/core/plan/timetable';
+import { isDayHike, timetableOf } from '@yamashiori/core/plan/timetable';
 import { isGrave, planWarnings } from '@yamashiori/core/plan/warnings';
 import { memo } from 'react';
 import { planSpan, planTitle } from '../../locales/describePlan';
@@ -34,7 +34,11 @@ const PlanSummary = memo(function PlanSummary({ draft }: { draft: DraftPlan }) {
                 </Column>
                 <Icon name="chevron-right" color="muted" />
             </Row>
-            <PlanTags days={timetable.days.length} saved={isSaved(draft)}>
+            <PlanTags
+                days={timetable.days.length}
+                isDayHike={isDayHike(timetable)}
+                saved={isSaved(draft)}
+            >
                 {planWarnings(draft, hazards).map((warning) => {
                     const { title } = describeWarning(warning, timetable, wording);
                     return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Course } from '@yamashiori/core/course/model';
 import { isSaved } from '@yamashiori/core/plan/model';
+import { isDayHike } from '@yamashiori/core/plan/timetable';
 import { memo, useState, type PropsWithChildren } from 'react';
 import { useTextScale, useWording } from '../../providers/WordingProvider';
 import { useDraftPlanQuery } from '../../store/planning.queries';
@@ -30,6 +31,7 @@ function Overview({ children }: PropsWithChildren) {
                 name={draft.name}
                 course={draft.course}
                 days={timetable.days.length}
+                isDayHike={isDayHike(timetable)}
                 saved={isSaved(draft)}
             />
             <Deferred>

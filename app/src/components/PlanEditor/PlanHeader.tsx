@@ -6,9 +6,9 @@ import { Card } from '../Card/Card';
 import { CourseFigures } from '../Figures/Figures';
 import { Column } from '../Layout/Layout';
 import { Text } from '../Text/Text';
-import { PlanTags } from './PlanTags';
+import { PlanTags, type PlanTagsProps } from './PlanTags';
 
-type PlanHeaderProps = Pick<DraftPlan, 'name' | 'course'> & { days: number; saved: boolean };
+type PlanHeaderProps = Pick<DraftPlan, 'name' | 'course'> & PlanTagsProps;
 
 export const PlanHeader = memo(function PlanHeader({ name, course, ...tags }: PlanHeaderProps) {
     const wording = useWording();

@@ -4,16 +4,18 @@ import { useWording } from '../../providers/WordingProvider';
 import { Row } from '../Layout/Layout';
 import { Tag } from '../Tag/Tag';
 
-export function PlanTags({
-    days,
-    saved,
-    children,
-}: PropsWithChildren<{ days: number; saved: boolean }>) {
+export interface PlanTagsProps {
+    days: number;
+    isDayHike: boolean;
+    saved: boolean;
+}
+
+export function PlanTags({ days, isDayHike, saved, children }: PropsWithChildren<PlanTagsProps>) {
     const wording = useWording();
     const { t } = wording;
     return (
         <Row wrap gap="xs">
-            <Tag title={tripLength(days, wording)} />
+            <Tag title={tripLength(days, isDayHike, wording)} />
             {saved ? (
                 <Tag tone="good" icon="check" title={t('planning.editor.saved')} />
             ) : (

@@ -1,4 +1,4 @@
-import { dayRanges } from '@yamashiori/core/plan/timetable';
+import { isDayHike, timetableOf } from '@yamashiori/core/plan/timetable';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -38,7 +38,8 @@ export function PlanRow({ plan, onOpen, onChoose }: PlanRowProps) {
     const swipeable = useRef<SwipeableMethods>(null);
     const [swiped, setSwiped] = useState(false);
     const departureAt = Date.parse(plan.departureAt);
-    const length = tripLength(dayRanges(plan.checkpoints).length, wording);
+    const timetable = timetableOf(plan);
+    const length = tripLength(timetable.days.length, isDayHike(timetable), wording);
 
     const renderActions = () => (
         <View aria-hidden={!swiped} style={styles.actions}>

@@ -1,7 +1,7 @@
 import type { Mountain } from '@yamashiori/core/catalog/model';
 import type { Itinerary } from '@yamashiori/core/plan/model';
 import type { NoticeDetails } from '@yamashiori/core/plan/notice';
-import { timetableOf, type Timetable } from '@yamashiori/core/plan/timetable';
+import { isDayHike, timetableOf, type Timetable } from '@yamashiori/core/plan/timetable';
 import type { EscapeRoute } from '@yamashiori/core/routing/escapes';
 import { describeEscape, tripLength } from '../../../locales/describePlan';
 import type { MapPicture } from '../../maps/mapPicture.service';
@@ -27,7 +27,8 @@ const factRow = (label: Content, value: Content) =>
         <td>${value}</td>
     </tr>`;
 
-function overview({ plan, mountains }: Notice, { days, stops, finishAt }: Timetable, voice: Voice) {
+function overview({ plan, mountains }: Notice, timetable: Timetable, voice: Voice) {
+    const { days, stops, finishAt } = timetable;
     const { say, japanese } = voice;
     const { format, names } = japanese;
     const fact = (key: 'mountains' | 'start' | 'finish' | 'nights', value: Content) =>
@@ -49,7 +50,7 @@ function overview({ plan, mountains }: Notice, { days, stops, finishAt }: Timeta
         ${fact('mountains', html`<b class="due">${title}</b> ${prefectures.length > 0 && `（${names.list(prefectures)}）`}`)}
         ${fact('start', passing(days[0].startAt, 0))}
         ${fact('finish', passing(finishAt, stops.length - 1))}
-        ${fact('nights', [say((wording) => tripLength(days.length, wording)), nights])}
+        ${fact('nights', [say((wording) => tripLength(days.length, isDayHike(timetable), wording)), nights])}
     </table>`;
 }
 
