@@ -41,6 +41,12 @@ test.each([
     expect(exitsOf(area, [], ['ridge'])).toEqual([]);
 });
 
+test('a roadless junction on a ridge is not served, even at the end of a standard course', () => {
+    const { trail, place } = ground({ top: [0, 0, 2900], ridge: [1000, 0, 2800] });
+    const area = createArea([trail('top', 'ridge')], [place('ridge', 'junction')], []);
+    expect(exitsOf(area, ['ridge'], ['ridge'])).toMatchObject([{ served: false }]);
+});
+
 /** A place of `kind` is half an hour from the top, and a bus stop is three hours the other way. */
 function findExitName(
     kind,

@@ -83,11 +83,12 @@ export function exitsOf(area: Area, usualIds: PlaceIds = [], ownIds: PlaceIds = 
         if (hasTransport || needsRopeway) return exit;
         const roadless =
             !landmark.onPublicRoad && !area.snapper.nearest(spot.position, BESIDE_M, isRoad);
-        const isTrailhead = landmark.kind === 'trailhead' || isAmong(usualIds, landmark);
-        const valleyM = VALLEY_M[Number(hasHut || !isTrailhead) + Number(roadless)];
+        const isTrailhead = landmark.kind === 'trailhead';
+        const mayBeOnRidge = hasHut || !isTrailhead;
+        const valleyM = VALLEY_M[Number(mayBeOnRidge) + Number(roadless)];
         const aboveValleyM = Math.max((spot.position[2] ?? 0) - valleyM, 0);
-        if (!isTrailhead && aboveValleyM > 0) return [];
-        if (usual && !(hasHut && roadless && aboveValleyM > 0)) return exit;
+        if (!isTrailhead && !isAmong(usualIds, landmark) && aboveValleyM > 0) return [];
+        if (usual && !(mayBeOnRidge && roadless && aboveValleyM > 0)) return exit;
         return { ...exit, served: false, aboveValleyM };
     });
 }
