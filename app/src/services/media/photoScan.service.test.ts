@@ -144,3 +144,22 @@ test('the first import makes a record of a draft that it adds to, and a later on
         { state: 'draft' },
     ]);
 });
+
+test.each(['', '筑波山'])(
+    'the record list for the query %j shows a draft as finished after the first import merges into it',
+    async (query) => {
+        const { services } = await launch();
+        for (const day of [1, 2, 3]) await addHike(services, `2020-01-0${day}`);
+        const draft = await addHike(services, '2024-04-28', { tops: { [TSUKUBA]: true } });
+        async function getListedState() {
+            const { rows } = await services.recordList.page({ query, count: 20 });
+            return rows.find(({ record }) => record.id === draft.id).record.state;
+        }
+        expect(await getListedState()).toBe('draft');
+
+        await services.photoScan.import(await likelyOf(services));
+        await services.photoCopies.copyWaiting();
+
+        expect(await getListedState()).toBe('finished');
+    }
+);
