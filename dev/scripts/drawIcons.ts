@@ -15,9 +15,9 @@ const MARK = `
 const SILHOUETTE =
     '<path d="M120 760 430 300 581 524 660 400 900 760ZM690 170H810V370L750 322 690 370Z" fill="#fff"/>';
 
-function drawIcon(name: string, scale: number, ground: string, mark = MARK) {
+function drawIcon(name: string, scale: number, backgroundColor: string, mark = MARK) {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">
-        <rect width="1024" height="1024" fill="${ground}"/>
+        <rect width="1024" height="1024" fill="${backgroundColor}"/>
         <g transform="translate(512 530) scale(${scale}) translate(-510 -490)">${mark}</g></svg>`;
     return sharp(Buffer.from(svg))
         .png({ palette: true })

@@ -103,7 +103,7 @@ function followLeap(
     }
     const halfM = route.lengthM / 2;
     const turned = !before.deviation.off && (skipsTop || (fromM < halfM && halfM < atM));
-    const landed = {
+    const nextState = {
         ...state,
         turnM: atM,
         wrongWay: false,
@@ -111,7 +111,7 @@ function followLeap(
         ...(atM < fromM && untickAhead(route, state)),
         ...((turned || atM - fromM > halfM) && { turnedBackAt: fix.at }),
     };
-    return { ...landed, reached: tickCheckpoints(route, landed, [atM, atM], fix, emit) };
+    return { ...nextState, reached: tickCheckpoints(route, nextState, [atM, atM], fix, emit) };
 }
 
 /** Draws the consequences of a fix that has moved the progress from `before` to `state`. */

@@ -1,7 +1,7 @@
 import { indexAtOrBefore, positionAlong } from '../geo/line';
 import { DAY_MS, japanDate, japanInstant, MINUTE_MS } from '../time/japanTime';
 import { sumClimb } from '../track/climb';
-import { observedPace } from './pace';
+import { estimatePace } from './pace';
 import { minutesAt, type GuidedRoute } from './route';
 import type { Guidance } from './state';
 
@@ -9,10 +9,14 @@ import type { Guidance } from './state';
 const AT_NIGHT_STOP_M = 400;
 const SET_OFF_M = 100;
 
+function estimateWalkingMs(route: GuidedRoute, state: Guidance, fromM: number, toM: number) {
+    const courseMinutes = Math.max(0, minutesAt(route, toM) - minutesAt(route, fromM));
+    return Math.round(courseMinutes * estimatePace(route, state) * MINUTE_MS);
+}
+
 /** When the hiker will be `atM` along the route, going on now with no rest. */
-function arrivalAt(route: GuidedRoute, state: Guidance, atM: number, now: number): number {
-    const minutes = Math.max(0, minutesAt(route, atM) - minutesAt(route, state.progress.atM));
-    return now + Math.round(minutes * observedPace(route, state) * MINUTE_MS);
+function estimateArrival(route: GuidedRoute, state: Guidance, atM: number, now: number): number {
+    return now + estimateWalkingMs(route, state, state.progress.atM, atM);
 }
 
 /** The hiker joined the route near its finish, and is walking it towards its start. */
@@ -21,11 +25,11 @@ export const isRouteReversed = ({ wrongWay, turnedBackAt }: Guidance) =>
 
 /** When today's walk ends with no rest, in the direction in which the hiker is walking. */
 export function estimateDayEnd(route: GuidedRoute, state: Guidance, now: number): number {
-    if (!isRouteReversed(state)) return arrivalAt(route, state, todaysLeg(route, state).endM, now);
+    if (!isRouteReversed(state))
+        return estimateArrival(route, state, todaysLeg(route, state).endM, now);
     const { atM } = state.progress;
     const previousStopM = route.legs.filter(({ endM }) => endM < atM).pop()?.endM ?? 0;
-    const minutes = minutesAt(route, atM) - minutesAt(route, previousStopM);
-    return now + Math.round(minutes * observedPace(route, state) * MINUTE_MS);
+    return now + estimateWalkingMs(route, state, previousStopM, atM);
 }
 
 export function todaysLeg({ legs }: GuidedRoute, { progress, sleptAtM }: Guidance) {
@@ -61,7 +65,7 @@ function expectedTimes(route: GuidedRoute, state: Guidance, now: number): number
     let nightsMs = 0;
     return route.plan.course.checkpoints.map(({ id }, i) => {
         const atM = route.checkpointsM[i];
-        const at = arrivalAt(route, state, atM, now) + nightsMs;
+        const at = estimateArrival(route, state, atM, now) + nightsMs;
         const start = route.plan.schedule[id]?.nextDayStart;
         if (start && atM === endM && since !== null) {
             nightsMs += Math.max(0, nextTimeOf(start, since) - at);
@@ -89,12 +93,12 @@ export function outlookOf(route: GuidedRoute, state: Guidance, now: number) {
     const atM = hasArrived(route, state) ? lengthM : state.progress.atM;
     const nextIndex = nextCheckpointIndex(route, state);
     const expected = expectedTimes(route, state, now);
-    const hasSetOff = state.progress.weighedAt !== null || Object.keys(state.reached).length > 0;
+    const hasStarted = state.progress.weighedAt !== null || Object.keys(state.reached).length > 0;
     const stops = plan.course.checkpoints.map((checkpoint, i) => ({
         checkpoint,
         plannedAt: plan.schedule[checkpoint.id]?.at ?? null,
         reachedAt: state.reached[checkpoint.id] ? state.reached[checkpoint.id].at : null,
-        expectedAt: i < nextIndex && hasSetOff ? null : expected[i],
+        expectedAt: i < nextIndex && hasStarted ? null : expected[i],
         aheadM: Math.max(0, checkpointsM[i] - atM),
     }));
     const vertex = indexAtOrBefore(alongM, atM);
@@ -112,6 +116,6 @@ export function outlookOf(route: GuidedRoute, state: Guidance, now: number) {
         remainingGainM: sumClimb(ahead.map((position) => position[2]))?.gainM ?? null,
         dayEndsAt: estimateDayEnd(route, state, now),
         endsToday: endM === lengthM,
-        pace: observedPace(route, state),
+        pace: estimatePace(route, state),
     };
 }

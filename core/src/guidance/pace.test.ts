@@ -1,11 +1,11 @@
 import { outlookOf } from './outlook';
-import { observedPace } from './pace';
+import { estimatePace } from './pace';
 import { along, courseThrough, hikerOn, spot, withNoise } from './testing/walks';
 
 const levelCourse = courseThrough([spot(0, 0), spot(10_000, 0)]);
 const SECONDS_PER_METRE = (levelCourse.courseTimeMin * 60) / 10_000;
 
-const getPace = (hiker) => observedPace(hiker.route, hiker.state);
+const getPace = (hiker) => estimatePace(hiker.route, hiker.state);
 
 function walkEast(hiker, fromM, toM, pace) {
     hiker.visit(along([spot(fromM, 0), spot(toM, 0)]), { everyS: 10 * SECONDS_PER_METRE * pace });

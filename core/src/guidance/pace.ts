@@ -26,7 +26,7 @@ export const NO_PACE_SAMPLES: PaceSamples = {
 
 /**
  * The planned pace is a prior. Its weight is a third of the remaining course time, within these
- * bounds, so that a slow first hill does not stretch a whole day.
+ * bounds, so that a slow first hill does not inflate the whole day's estimate.
  */
 const PRIOR_MINUTES = { min: 30, max: 120 };
 export const FASTEST_PACE = 0.4;
@@ -36,7 +36,7 @@ const SAMPLE_LENGTH_M = 25;
 const WALKING_RATIO = { min: 0.25, max: 2 };
 
 /** Time taken over course time, rests left out. */
-export function observedPace(route: GuidedRoute, { paceSamples, progress }: PaceState): number {
+export function estimatePace(route: GuidedRoute, { paceSamples, progress }: PaceState): number {
     const { min, max } = PRIOR_MINUTES;
     const totalMinutes = route.minutes[route.minutes.length - 1];
     const remainingMinutes = totalMinutes - minutesAt(route, progress.atM);
@@ -60,7 +60,7 @@ export function samplePace(route: GuidedRoute, state: PaceState, at: number): Pa
     if (!start || progress.atM < start.atM) return restartPaceSample(state, at);
 
     const courseMinutes = minutesAt(route, progress.atM) - minutesAt(route, start.atM);
-    const expectedMinutes = courseMinutes * observedPace(route, state);
+    const expectedMinutes = courseMinutes * estimatePace(route, state);
     const elapsedMinutes = (at - start.at) / MINUTE_MS;
     if (elapsedMinutes < WALKING_RATIO.min * expectedMinutes) return restartPaceSample(state, at);
     const walkingMinutes = Math.min(elapsedMinutes, WALKING_RATIO.max * expectedMinutes);

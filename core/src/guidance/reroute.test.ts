@@ -62,13 +62,13 @@ test.each([970, 1100])('Yes at %d m puts the side trip into the route and its ti
 test('a side trip that branches just before a reached hut is the next stop', () => {
     const lineIndex = course.checkpoints[1].lineIndex - 1;
     const [fork, peak] = [course.line[lineIndex], spot(400, 480)];
-    const beforeHut = courseThrough([fork, peak, fork], [landmark('Peak', 'summit', peak)]);
+    const peakDetour = courseThrough([fork, peak, fork], [landmark('Peak', 'summit', peak)]);
     const hiker = hikerOn(course);
     hiker.walk(spot(0, 0), fork);
     const extended = extendedBy(hiker.route, hiker.state, {
         ...trip,
         lineIndex,
-        detour: beforeHut,
+        detour: peakDetour,
     });
     const route = guidedRoute(withCourse(hiker.route.plan, hiker.state, extended.course));
     const state = onNewRoute(route, hiker.state, extended.fromM);
@@ -97,8 +97,8 @@ test('a side trip from a hut passes that hut once going and once coming back', (
 });
 
 test('a side trip brings forward the turn-back time of a checkpoint before it, and no other', () => {
-    const turnBacks = ['Hut', 'Top'].map((wanted) => ({
-        checkpointId: course.checkpoints.find(({ name }) => name === wanted).id,
+    const turnBacks = ['Hut', 'Top'].map((checkpointName) => ({
+        checkpointId: course.checkpoints.find(({ name }) => name === checkpointName).id,
         at: 0,
     }));
     const { route, state } = hikerOn(course, { turnBacks });

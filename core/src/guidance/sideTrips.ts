@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../time/japanTime';
 import type { Emit, EventOf } from './events';
 import type { Fix } from './fix';
 import { estimateDayEnd } from './outlook';
-import { observedPace } from './pace';
+import { estimatePace } from './pace';
 import type { HikePlan } from './plan';
 import type { GuidedRoute } from './route';
 import type { Guidance } from './state';
@@ -21,7 +21,7 @@ export function offerOf(
     trip: SideTrip,
     now: number
 ): EventOf<'side-trip'> {
-    const extraMinutes = Math.round(trip.extraMinutes * observedPace(route, state));
+    const extraMinutes = Math.round(trip.extraMinutes * estimatePace(route, state));
     const dayEndsAt = estimateDayEnd(route, state, now);
     return {
         type: 'side-trip',

@@ -35,7 +35,7 @@ export interface RouteHazards {
 }
 
 /** One trail of each hazard that the line follows more closely than any of the `safeTrails`. */
-function followedBy(
+function findFollowedTrails(
     line: readonly Position[],
     trails: readonly TrailSegment[],
     safeTrails: Snapper
@@ -75,7 +75,7 @@ function stretchNames(course: Course, trails: readonly TrailSegment[], flag: 'cl
     );
     const found = [
         ...course.stretches.filter((stretch) => stretch[flag]),
-        ...followedBy(course.line, flagged, safeTrails),
+        ...findFollowedTrails(course.line, flagged, safeTrails),
     ];
     if (found.length === 0) return null;
     return [...new Set(found.flatMap(({ hazardName }) => hazardName ?? []))];

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, realpathSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { createLicenceText, type LicensedSoftware } from './licenceText';
+import { createLicenceText, META, type LicensedSoftware } from './licenceText';
 
 interface Manifest {
     name: string;
@@ -24,7 +24,6 @@ const BUILD_TOOL_PATTERNS = [
 ];
 
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
-const META = 'Meta Platforms, Inc. and affiliates';
 
 /** Fields that these packages state only in their README, LICENSE or source headers. */
 const MISSING_FIELDS: Record<string, Partial<Manifest> | undefined> = {

@@ -1,6 +1,5 @@
-import { createLicenceText, type LicensedSoftware } from './licenceText';
+import { createLicenceText, META, type LicensedSoftware } from './licenceText';
 
-const META = 'Meta Platforms, Inc. and affiliates';
 const ANDROID = 'The Android Open Source Project';
 
 type Component = [name: string, licence: string, holder: string];

@@ -69,8 +69,11 @@ export function createReroutingService(
             (await routing.opposesOneWayTrail(line)) && (await routing.between(line[0], start));
         if (diversion) return { course: diversion, isDiverted: true };
         const retraced = await routing.alongLine(line);
-        const rest = distanceM(end, start) > AT_START_M && (await routing.between(end, start));
-        return { course: rest ? joinCourses(retraced, rest) : retraced, isDiverted: false };
+        const remainder = distanceM(end, start) > AT_START_M && (await routing.between(end, start));
+        return {
+            course: remainder ? joinCourses(retraced, remainder) : retraced,
+            isDiverted: false,
+        };
     }
 
     async function findWayDown(hike: LiveHike, track: Track) {

@@ -97,11 +97,13 @@ export function createRoutingService({ catalog, adapters: { clock, ids } }: Base
             { planned, origin }: { planned?: Course; origin?: LngLat } = {}
         ): Promise<Course | null> {
             if (!(await nearestTrail(from))) return null;
-            const atOrigin = origin
+            const placesAtOrigin = origin
                 ? await catalog.placesIn(boundsAround(origin, SERVED_WITHIN_M))
                 : [];
             const ownIds = [
-                ...atOrigin.filter(({ kind }) => START_KINDS.includes(kind)).map(({ id }) => id),
+                ...placesAtOrigin
+                    .filter(({ kind }) => START_KINDS.includes(kind))
+                    .map(({ id }) => id),
                 ...(planned ? getTrailheadIds(planned) : []),
             ];
             const way = await searchWidening(loadRetreatArea, [from], async (area) => {

@@ -44,11 +44,11 @@ function rowReader(table: Table, dateColumn: Column, dates: DateReader) {
     );
     // A record has no field for its last day, so `endDate` also goes into the note.
     const { endDate, ...storedColumns } = columns;
-    const understood = new Set(
+    const storedIndexes = new Set(
         [...Object.values(storedColumns), ...extraMountainColumns].map(({ index }) => index)
     );
-    const others = allColumns.filter(
-        ({ heading, index }) => !understood.has(index) && !/^(no\.?|#|番号|)$/i.test(heading)
+    const noteColumns = allColumns.filter(
+        ({ heading, index }) => !storedIndexes.has(index) && !/^(no\.?|#|番号|)$/i.test(heading)
     );
 
     return (row: Row, dateTime: { day: string; clock: string }): FoundHike => {
@@ -59,7 +59,7 @@ function rowReader(table: Table, dateColumn: Column, dates: DateReader) {
 
         // What a record has no field for, such as the weather or the company, goes in its note.
         const isInDays = movingColumn && IN_DAYS.test(text(movingColumn) + movingColumn.unit);
-        const remarks = isInDays ? [...others, movingColumn] : [...others];
+        const remarks = isInDays ? [...noteColumns, movingColumn] : [...noteColumns];
         const instant = (column?: Column, defaultDay = '') => {
             const { day, clock } = splitDateTime(text(column));
             const at = dates.read({ day: day || defaultDay || when.date, clock })?.at ?? null;
