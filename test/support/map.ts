@@ -8,7 +8,9 @@ export const mapOf = (hiker: Hiker) => hiker.phone.locator('[data-map]').filter(
 
 /** Waits until the map in view has read the catalog and drawn everything. */
 export async function waitForMap(hiker: Hiker) {
-    const drawn = hiker.phone.locator(':not([aria-busy="true"]) > [data-map-idle]');
+    const drawn = hiker.phone.locator(
+        ':not([aria-busy="true"]) > [data-map-idle]:not([data-map-pending])'
+    );
     await expect(drawn.filter({ visible: true })).toBeVisible({ timeout: 60_000 });
 }
 

@@ -10,9 +10,15 @@ export function BrowserMapView(props: MapViewProps) {
     const latest = useRef(props);
     const update = useRef<(() => void) | null>(null);
 
+    // Like the native map, this one applies new props after the commit and does not delay it.
     useLayoutEffect(() => {
         latest.current = props;
-        update.current?.();
+        container.current?.toggleAttribute('data-map-pending', true);
+        const frameId = requestAnimationFrame(() => {
+            update.current?.();
+            container.current?.toggleAttribute('data-map-pending', false);
+        });
+        return () => cancelAnimationFrame(frameId);
     });
 
     useEffect(() => {

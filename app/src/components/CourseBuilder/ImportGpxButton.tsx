@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { OutsideFile } from '../../interfaces/documents';
 import { useServices } from '../../providers/ServicesProvider';
 import { useWording } from '../../providers/WordingProvider';
@@ -6,7 +6,7 @@ import { IconButton } from '../Button/IconButton';
 import { useAction } from '../Feedback/useAction';
 import { GpxSheet } from '../OpenedFile/GpxSheet';
 
-export function ImportGpxButton() {
+export const ImportGpxButton = memo(function ImportGpxButton() {
     const { t } = useWording();
     const { adapters } = useServices();
     const [file, setFile] = useState<OutsideFile | null>(null);
@@ -21,4 +21,4 @@ export function ImportGpxButton() {
             {file && <GpxSheet file={file} onClose={() => setFile(null)} />}
         </>
     );
-}
+});

@@ -42,14 +42,14 @@ function Overview({ children }: PropsWithChildren) {
     );
 }
 
-const OpenPlan = memo(function OpenPlan({ course, unsaved }: { course: Course; unsaved: boolean }) {
+const OpenPlan = memo(function OpenPlan({ course }: { course: Course }) {
     const navigation = useNavigation();
     const [saving, setSaving] = useState(false);
     const largeText = useTextScale() > LARGE_TEXT_SCALE;
     return (
         <DetailScreen
             picture={<CourseMap course={course} />}
-            actions={<PlanMenu unsaved={unsaved} />}
+            actions={<PlanMenu />}
             footer={
                 <>
                     {!largeText && <Outlook />}
@@ -90,7 +90,7 @@ export function PlanEditor() {
     const { data: draft } = useDraftPlanQuery();
     return draft ? (
         <EditedPlan key={draft.draftId} draft={draft}>
-            <OpenPlan course={draft.course} unsaved={draft.unsaved} />
+            <OpenPlan course={draft.course} />
         </EditedPlan>
     ) : (
         <NoPlan title={t('planning.editor.title')} />

@@ -6,8 +6,10 @@ import { IconButton } from '../Button/IconButton';
 import { useAction } from '../Feedback/useAction';
 import { ConfirmSheet } from '../Sheet/ConfirmSheet';
 import { MenuSheet } from '../Sheet/MenuSheet';
+import { useEditedPlan } from './EditedPlan';
 
-export function PlanMenu({ unsaved }: { unsaved: boolean }) {
+export function PlanMenu() {
+    const { unsaved } = useEditedPlan().draft;
     const { t } = useWording();
     const navigation = useNavigation();
     const { draftPlan } = useServices();

@@ -13,6 +13,7 @@ import { useMountainQuery } from '../../store/catalog.queries';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
 import { ElevationProfile } from '../ElevationProfile/ElevationProfile';
+import { Deferred } from '../Layout/Deferred';
 import { ListRow } from '../ListRow/ListRow';
 import { MemoList } from '../Memos/MemoList';
 import { RecordPhotos } from '../RecordPhotos/RecordPhotos';
@@ -52,29 +53,31 @@ function Detail({ record, track }: { record: HikeRecord; track: Track }) {
         <>
             <SummaryCard record={record} />
             {isDraft && <DraftNotice message={t('logbook.draftDetail')} />}
-            {points > 1 && record.source !== 'photo' && (
-                <Card title={t('common.profile.title')}>
-                    <ElevationProfile segments={walked} onCursor={setCursor} />
-                </Card>
-            )}
-            {record.mountains.length > 0 && <MountainsCard mountains={record.mountains} />}
-            {record.note !== '' && (
-                <Card title={t('logbook.editor.note')}>
-                    <Text selectable>{record.note}</Text>
-                </Card>
-            )}
-            <RecordPhotos record={record} />
-            {record.actualTimes.length > 0 && <PassagesCard passages={record.actualTimes} />}
-            <MemoList recordId={recordId} />
-            {points > 1 && !isDraft && (
-                <ListRow
-                    carded
-                    icon="movie-play-outline"
-                    title={t('logbook.detail.timelapse')}
-                    detail={t('logbook.detail.timelapseDetail')}
-                    onPress={() => navigation.navigate('Timelapse', { recordId })}
-                />
-            )}
+            <Deferred>
+                {points > 1 && record.source !== 'photo' && (
+                    <Card title={t('common.profile.title')}>
+                        <ElevationProfile segments={walked} onCursor={setCursor} />
+                    </Card>
+                )}
+                {record.mountains.length > 0 && <MountainsCard mountains={record.mountains} />}
+                {record.note !== '' && (
+                    <Card title={t('logbook.editor.note')}>
+                        <Text selectable>{record.note}</Text>
+                    </Card>
+                )}
+                <RecordPhotos record={record} />
+                {record.actualTimes.length > 0 && <PassagesCard passages={record.actualTimes} />}
+                <MemoList recordId={recordId} />
+                {points > 1 && !isDraft && (
+                    <ListRow
+                        carded
+                        icon="movie-play-outline"
+                        title={t('logbook.detail.timelapse')}
+                        detail={t('logbook.detail.timelapseDetail')}
+                        onPress={() => navigation.navigate('Timelapse', { recordId })}
+                    />
+                )}
+            </Deferred>
         </>
     );
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useWording } from '../../providers/WordingProvider';
 import { IconButton } from '../Button/IconButton';
 
-export function BackButton({ gloved }: { gloved?: boolean }) {
+export const BackButton = memo(function BackButton({ gloved }: { gloved?: boolean }) {
     const navigation = useNavigation();
     const { t } = useWording();
     return (
@@ -13,4 +14,4 @@ export function BackButton({ gloved }: { gloved?: boolean }) {
             onPress={navigation.goBack}
         />
     );
-}
+});

@@ -1,5 +1,6 @@
 import { metresPerPoint } from '@yamashiori/core/tiles/mercator';
 import { roundLength } from '@yamashiori/core/tiles/scale';
+import { memo } from 'react';
 import { Linking, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { MapViewport } from '../../interfaces/maps/mapView';
@@ -17,7 +18,7 @@ import { stylesheet } from './style';
 const GSI_CREDIT_URL = 'https://maps.gsi.go.jp/development/ichiran.html';
 const LONGEST_SCALE = 96;
 
-function Scale({ center, zoom }: MapViewport) {
+const Scale = memo(function Scale({ center, zoom }: MapViewport) {
     const styles = useStyles(stylesheet);
     const { t, format } = useWording();
     const pointM = metresPerPoint(center[1], zoom);
@@ -40,7 +41,7 @@ function Scale({ center, zoom }: MapViewport) {
             <View style={[styles.scaleBar, { width: Math.round(metres / pointM) }]} />
         </View>
     );
-}
+});
 
 function NorthArrow({ bearing }: MapViewport) {
     const { t } = useWording();
@@ -60,7 +61,7 @@ function NorthArrow({ bearing }: MapViewport) {
     );
 }
 
-function Credit({ zoom }: MapViewport) {
+const Credit = memo(function Credit({ zoom }: MapViewport) {
     const styles = useStyles(stylesheet);
     const { t } = useWording();
     return (
@@ -76,7 +77,7 @@ function Credit({ zoom }: MapViewport) {
             </View>
         </Touchable>
     );
-}
+});
 
 interface MapFurnitureProps extends Pick<TrailMapProps, 'inset' | 'buttons' | 'zoomButtons'> {
     viewport: MapViewport;
