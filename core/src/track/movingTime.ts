@@ -1,27 +1,27 @@
 import { stepM } from './lines';
 import type { TrackPoint } from './model';
 
-/** Within `min` a walker outruns GPS drift. On a steep climb that can take until `max`. */
 const INTERVAL_MS = { min: 60_000, max: 180_000 };
-const MIN_WALKING_MPS = 0.12;
-const MAX_DRIFT_M = 11;
+/** Below this speed, GPS drift can look like progress, so an interval runs to its maximum. */
+const UNAMBIGUOUS_WALK_MPS = 0.2;
+/** A longer interval is a gap between fixes, which is more likely to hide a rest. */
+const GAP_MS = 360_000;
+const MIN_WALKING_MPS = { interval: 0.06, gap: 0.12 };
+const MAX_DRIFT_M = 15;
 /** An interval that holds both a rest and a walk is assumed to have been walked at this speed. */
 const SLOW_WALK_MPS = 0.5;
-
-function isWalking(displacementM: number, durationMs: number): boolean {
-    if (displacementM * 1000 >= MIN_WALKING_MPS * durationMs) return true;
-    return displacementM > MAX_DRIFT_M && durationMs <= INTERVAL_MS.max;
-}
 
 /** Whether an interval is long enough for `getMovingMs` to tell a walk from a rest. */
 export function isIntervalComplete(displacementM: number, durationMs: number): boolean {
     if (durationMs < INTERVAL_MS.min) return false;
-    return durationMs >= INTERVAL_MS.max || isWalking(displacementM, durationMs);
+    if (durationMs >= INTERVAL_MS.max) return true;
+    return displacementM * 1000 >= UNAMBIGUOUS_WALK_MPS * durationMs;
 }
 
 /** The part of an interval that was spent walking. */
 export function getMovingMs(displacementM: number, durationMs: number): number {
-    if (isWalking(displacementM, durationMs)) return durationMs;
+    const minWalkingMps = durationMs > GAP_MS ? MIN_WALKING_MPS.gap : MIN_WALKING_MPS.interval;
+    if (displacementM * 1000 >= minWalkingMps * durationMs) return durationMs;
     return displacementM > MAX_DRIFT_M ? (displacementM / SLOW_WALK_MPS) * 1000 : 0;
 }
 
