@@ -19,7 +19,7 @@ const U_INITIAL_READINGS = Object.entries({
 const LONG_O_KANJI = /[遠通十氷郡朴]/;
 
 /** Spells `reading` as the catalog spells mountains: Hepburn, one word, long vowels unmarked. */
-export function romanizeWord(name: string, reading: string): string {
+function romanizeWord(name: string, reading: string): string {
     let kana = reading.replaceAll('おお', 'お');
     if (LONG_O_KANJI.test(name)) kana = kana.replace(/([とどこごほ])お/g, '$1');
     for (const [kanji, kanjiReading] of U_INITIAL_READINGS) {

@@ -10,18 +10,21 @@ import { Text } from '../Text/Text';
 import { stylesheet } from './style';
 
 function Stop({ checkpoint }: { checkpoint: Checkpoint }) {
+    const styles = useStyles(stylesheet);
     const { format, names } = useWording();
     const isSummit = checkpoint.kind === 'summit';
     return (
         <Row gap="m">
             <PlaceMarker kind={checkpoint.kind} />
             <Column fill>
-                <Text type={isSummit ? 'strong' : 'body'}>{names.place(checkpoint)}</Text>
+                <Row wrap spread style={styles.nameRow}>
+                    <Text type={isSummit ? 'strong' : 'body'}>{names.place(checkpoint)}</Text>
+                    <Text type="small" color="muted">
+                        {format.height(checkpoint.eleM)}
+                    </Text>
+                </Row>
                 <Romaji text={names.getRomaji(checkpoint)} />
             </Column>
-            <Text type="small" color="muted">
-                {format.height(checkpoint.eleM)}
-            </Text>
         </Row>
     );
 }

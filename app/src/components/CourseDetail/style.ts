@@ -5,6 +5,7 @@ import { MARKER } from '../Icon/style';
 
 export const stylesheet = (colors: Colors) =>
     StyleSheet.create({
+        nameRow: { rowGap: 0 },
         leg: {
             marginLeft: MARKER / 2 - 1,
             paddingLeft: MARKER / 2 + space.m - 1,

@@ -6,6 +6,7 @@ import { useStyles } from '../../theme/useStyles';
 import { Icon } from '../Icon/Icon';
 import { PLACE_ICONS } from '../Icon/placeIcons';
 import { Column, Row } from '../Layout/Layout';
+import { useLargeText } from '../Records/useLargeText';
 import { Romaji } from '../Romaji/Romaji';
 import { Tag } from '../Tag/Tag';
 import { Text } from '../Text/Text';
@@ -36,6 +37,7 @@ export function NextStop({
     const styles = useStyles(stylesheet);
     const wording = useWording();
     const { t, format, names } = wording;
+    const isLargeText = useLargeText();
     const { day, pause } = guidance;
     if (pause?.kind === 'night') return null;
     const sunset = day && (
@@ -49,6 +51,14 @@ export function NextStop({
 
     const { checkpoint, aheadM, expectedAt, plannedAt } = route.next;
     const dayEnd = route.endsToday ? 'hike.finishAt' : 'hike.dayEndsAt';
+    const placeNames = (
+        <Column>
+            <Text type="heading" numberOfLines={2}>
+                {names.place(checkpoint)}
+            </Text>
+            <Romaji text={names.getRomaji(checkpoint)} />
+        </Column>
+    );
     return (
         <Touchable testID="next-stop" style={styles.next} onPress={onPress}>
             <Row>
@@ -57,16 +67,14 @@ export function NextStop({
                     <Text type="label" color="muted">
                         {t('hike.next', { distance: nearDistance(wording, aheadM) })}
                     </Text>
-                    <Text type="heading" numberOfLines={2}>
-                        {names.place(checkpoint)}
-                    </Text>
-                    <Romaji text={names.getRomaji(checkpoint)} />
+                    {!isLargeText && placeNames}
                 </Column>
                 <Text type="title" role={undefined} color="figure">
                     {format.clock(expectedAt)}
                 </Text>
                 <Icon name="chevron-right" color="muted" />
             </Row>
+            {isLargeText && placeNames}
             <Row wrap gap="xs">
                 {plannedAt !== null && expectedAt !== null && (
                     <Tag {...latenessOf(wording, expectedAt - plannedAt)} />

@@ -44,7 +44,7 @@ const Place = memo(function Place(props: PlaceProps) {
     const sleeps = kind === 'hut' || kind === 'camp';
     return (
         <Row gap="xs" style={styles.place}>
-            <Column fill>
+            <Column fill style={styles.placeNames}>
                 <Row wrap style={styles.tight}>
                     <Text type="strong" style={styles.shrink}>
                         {place}

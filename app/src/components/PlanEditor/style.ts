@@ -25,6 +25,7 @@ export const stylesheet = (colors: Colors) =>
         lineBelow: { width: 2, flex: 1 },
         line: { backgroundColor: colors.progress },
         place: { minHeight: size.touch },
+        placeNames: { paddingVertical: space.xs },
         outlook: { justifyContent: 'space-around' },
         centred: { alignItems: 'center', justifyContent: 'center' },
         leg: { paddingBottom: space.s },
