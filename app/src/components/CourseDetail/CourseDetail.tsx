@@ -17,6 +17,7 @@ import { useAction } from '../Feedback/useAction';
 import { CourseFigures } from '../Figures/Figures';
 import { Deferred } from '../Layout/Deferred';
 import { Column } from '../Layout/Layout';
+import { Romaji } from '../Romaji/Romaji';
 import { DetailScreen } from '../Screen/DetailScreen';
 import { Text } from '../Text/Text';
 import { CourseMap } from '../TrailMap/CourseMap';
@@ -59,6 +60,7 @@ function LoadedCourse({
                     <Text type="strong" color="heading">
                         {names.course(course)}
                     </Text>
+                    <Romaji text={names.getCourseRomaji(course)} />
                 </Column>
                 <CourseTags course={course} />
                 <CourseFigures course={course} />
