@@ -15,7 +15,8 @@ const published = ({ km = 4, startM = 500, grade = 'B' } = {}) =>
 async function build(ways, { lists = {}, ...source } = {}) {
     const folder = await writeSourceFolder({ features: [road, carPark, ...ways], ...source });
     try {
-        const { contents } = compile(await loadSources(folder), { ...readCurated(), ...lists });
+        const curated = { ...readCurated(), ...lists };
+        const { contents } = compile(await loadSources(folder, curated), curated);
         return { contents, courses: contents.courses.map(({ listed }) => listed) };
     } finally {
         rmSync(folder, { recursive: true });
@@ -88,6 +89,50 @@ test('starts no course where the public cannot arrive', async () => {
     expect((await build([direct()], { lists: { noStarts } })).courses).toEqual([]);
 });
 
+test('joins two trails that end 40 m apart at a summit', async () => {
+    const { courses } = await build([
+        way(path, [0, -2000], [0, -40]),
+        way(path, [-400, 0], [400, 0]),
+    ]);
+    expect(courses).toMatchObject([{ startName: '南口駐車場' }]);
+});
+
+test('crosses a listed gap', async () => {
+    const gaps = [{ name: '私道', from: listedPoint('', 0, -1000), to: listedPoint('', 0, -920) }];
+    const ways = [way(path, [0, -2000], [0, -1000]), way(path, [0, -920], [0, 0])];
+    const { courses } = await build(ways, { lists: { gaps } });
+    expect(courses).toMatchObject([{ startName: '南口駐車場' }]);
+});
+
+test('starts no course at a dead end far from any road', async () => {
+    const { courses } = await build([way(path, [0, 1500], [0, 0])]);
+    expect(courses).toEqual([]);
+});
+
+test('avoids a listed motor road', async () => {
+    const tollRoad = way({ highway: 'tertiary', name: '丸山有料道路' }, [0, -2000], [0, -1500]);
+    const { courses } = await build([tollRoad, way(path, [0, -1500], [0, 0]), roundabout], {
+        lists: {
+            motorRoads: ['丸山有料道路'],
+            noStarts: [{ centre: listedPoint('', 0, -1500), radius_m: 50 }],
+        },
+    });
+    expect(courses.map(km)).toEqual([5.7]);
+});
+
+test("raises the trail to the summit's surveyed height", async () => {
+    const { contents } = await build([direct()]);
+    const heightsM = contents.ways.flatMap(({ line }) => line.map((position) => position[2]));
+    expect(Math.max(...heightsM)).toBe(1000);
+});
+
+test('flags a trailhead on a public road', async () => {
+    const { contents } = await build([direct()]);
+    expect(contents.places).toContainEqual(
+        expect.objectContaining({ kind: 'trailhead', onPublicRoad: true })
+    );
+});
+
 describe('a closed summit', () => {
     const closedAreas = [{ centre: listedPoint('火口', 0, 0), radius_m: 300 }];
 
@@ -127,5 +172,55 @@ describe('a published route', () => {
             routes: [published({ grade: 'D' })],
         });
         expect(courses).toMatchObject([{ expert: false }, { expert: true, difficulty: 'D' }]);
+    });
+
+    test('of grade D makes its path expert even where a usual course shares it', async () => {
+        const eastTrail = way(path, [2000, 0], [1000, 0], [0, -300]);
+        const usualCourses = [
+            {
+                id: 'cone',
+                trailhead: listedPoint('東口', 2000, 0),
+                route: null,
+                up: [],
+                down: [],
+                finish: null,
+            },
+        ];
+        const { courses } = await build([direct(), eastTrail], {
+            routes: [published({ grade: 'D' })],
+            lists: { usualCourses },
+        });
+        expect(courses.find(({ startName }) => startName === '東口')).toMatchObject({
+            expert: true,
+        });
+    });
+
+    test('of grade D leaves ordinary the path that it shares with a B route', async () => {
+        const eastTrail = way(path, [0, -2000], [700, -1500], [0, -1000]);
+        const { courses } = await build(
+            [
+                direct(),
+                eastTrail,
+                node({ tourism: 'alpine_hut', name: '東尾根小屋' }, [700, -1500]),
+            ],
+            {
+                routes: [
+                    published({ grade: 'D' }),
+                    published({ km: 5.4 }).replace('(南口)', '(南口)<東尾根小屋>'),
+                ],
+            }
+        );
+        expect(courses).toMatchObject([
+            { difficulty: 'B', expert: false },
+            { difficulty: 'D', expert: true },
+        ]);
+    });
+
+    test('is refused when its unconfirmed start leads through another trailhead', async () => {
+        const otherTrailhead = node({ highway: 'trailhead', name: '樫尾登山口' }, [0, -800]);
+        const { courses } = await build([direct(), otherTrailhead], {
+            routes: [published().replaceAll('南口', '北沢')],
+        });
+        expect(courses.filter(({ publisher }) => publisher)).toEqual([]);
     });
 });

@@ -5,12 +5,13 @@ import { planCourses } from './courses/plan';
 import { gatherSites } from './gazetteer/gather';
 import { describeLists, describeMountains } from './gazetteer/mountains';
 import { choosePlaces, forksAmong, placeOf } from './gazetteer/places';
-import type { Located, Site, SiteKind } from './gazetteer/site';
+import { isArrival, type Located, type Site, type SiteKind } from './gazetteer/site';
 import { prepareWays, type Goal } from './graph/prepare';
 import { wayIdsOf } from './graph/walk';
 import type { CatalogContents } from './output/database';
 import { shippedWays } from './output/shippedWays';
-import { CLOSURES_AS_OF, type Curated } from './sources/curated';
+import { scanCourses } from './report/sanity';
+import { CLOSURES_AS_OF, isInside, listCoursePoints, type Curated } from './sources/curated';
 import { readTables } from './sources/tables';
 import { readTrails } from './sources/trails';
 import { nameTrailheads } from './trailheads/naming';
@@ -36,15 +37,24 @@ function goalsOf(peaks: readonly Located[], sites: readonly Site[]): Goal[] {
     );
 }
 
-/** Reads a source folder, and makes one graph with heights of its lines. */
-export async function loadSources(folder: string) {
-    const tables = readTables(folder);
-    const trails = await readTrails(join(folder, 'trails'));
+/** The longest road that is kept to reach a point of a usual course. */
+const USUAL_APPROACH_M = 20_000;
+
+/** Reads a source directory, and makes one graph with heights of its lines. */
+export async function loadSources(directory: string, { usualCourses, gaps }: Curated) {
+    const tables = readTables(directory);
+    const trails = await readTrails(join(directory, 'trails'));
     const sites = gatherSites(tables, trails.sites);
     const prepared = await prepareWays(
         trails,
-        goalsOf(tables.peaks, sites),
-        join(folder, 'elevation')
+        [
+            ...goalsOf(tables.peaks, sites),
+            ...usualCourses
+                .flatMap(listCoursePoints)
+                .map((point) => ({ ...point, roadM: USUAL_APPROACH_M })),
+        ],
+        join(directory, 'elevation'),
+        { summits: tables.peaks, gaps }
     );
     return { tables, sites, prepared, months: trails.months };
 }
@@ -83,7 +93,7 @@ export function compile(
         lists: describeLists(tables),
         places: choosePlaces(
             [...trailheads, ...forks, ...forksAmong(country.graph, featured)],
-            sites,
+            sites.filter((site) => !(isArrival(site) && isInside(curated.noStarts, site))),
             ways
         ),
         forks,
@@ -95,6 +105,7 @@ export function compile(
         routes: tables.routes,
         traced: plan.traced,
         heldOut: plan.heldOut,
+        findings: scanCourses(country.graph, lists),
         missing: [...missing, ...plan.missing],
     };
 }

@@ -1,16 +1,23 @@
 import type { Mountain } from '@yamashiori/core/catalog/model';
+import { createSnapper, type Snapper } from '@yamashiori/core/network/snap';
 import { groupBy } from './collections';
 import { indexPoints, isArrival, type Nearby, type Site } from './gazetteer/site';
 import type { PreparedWays } from './graph/prepare';
+import { applySummitHeights } from './graph/summitHeights';
 import { buildTrailGraph, type Anchor, type TrailGraph } from './graph/trailGraph';
 import { markAreas } from './hazards/areas';
+import { closeMotorRoads } from './hazards/motorRoads';
 import { markStretches } from './hazards/stretches';
-import type { Curated } from './sources/curated';
+import { listCoursePoints, type Curated } from './sources/curated';
 import { findStarts, type Starts } from './trailheads/starts';
+import { countWaymarks } from './trailheads/waymarks';
 
 /** All that courses are made from: the marked graph, with summits, sites and starts tied to it. */
 export interface Country {
     graph: TrailGraph;
+    snapper: Snapper;
+    /** By way id, the number of signposts, huts and similar sites beside a footpath. */
+    waymarkCounts: Uint16Array;
     mountains: readonly Mountain[];
     /** With the summits among them. */
     sitesNear: Nearby<Site>;
@@ -55,20 +62,17 @@ export function surveyCountry(
             })),
         ...heads.map((point) => ({ point, withinM: 1 })),
         ...curated.usualCourses
-            .flatMap(({ trailhead, up, down, finish }) => [
-                trailhead,
-                ...up,
-                ...down,
-                finish ?? trailhead,
-            ])
+            .flatMap(listCoursePoints)
             .map((point) => ({ point, withinM: LISTED_OFF_M })),
     ];
+    const tops = mountains.map((mountain) => mountain.hikersTop ?? mountain);
+    const raised = applySummitHeights(ways, tops);
     const marked = markStretches(
-        markAreas(markAreas(ways, curated.closedAreas, 'closed'), curated.crags, 'expert'),
+        markAreas(markAreas(raised, curated.closedAreas, 'closed'), curated.crags, 'expert'),
         curated.stretches,
         curated.keepToTrail
     );
-    const graph = buildTrailGraph(marked.ways, anchors);
+    const graph = buildTrailGraph(closeMotorRoads(marked.ways, curated.motorRoads), anchors);
     const sitesNear = indexPoints([...sites, ...summits]);
 
     function topOf(mountain: Mountain) {
@@ -79,9 +83,20 @@ export function surveyCountry(
         return eleM !== null && top.elevationM - eleM <= SUMMIT.belowM ? node : undefined;
     }
 
-    const starts = findStarts(graph, heads, sites, sitesNear, curated.noStarts);
+    const starts = findStarts(graph, heads, sites, curated);
     const byTop = groupBy(mountains, topOf);
     const summitAt = (node: number) => byTop.get(node)?.[0];
-    const country: Country = { graph, mountains, sitesNear, starts, topOf, summitAt };
+    const snapper = createSnapper(graph.ways);
+    const waymarkCounts = countWaymarks(graph, snapper, sites);
+    const country: Country = {
+        graph,
+        snapper,
+        waymarkCounts,
+        mountains,
+        sitesNear,
+        starts,
+        topOf,
+        summitAt,
+    };
     return { country, missing: marked.missing };
 }

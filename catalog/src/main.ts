@@ -11,7 +11,7 @@ const MOST_BYTES = 40e6;
 async function main([folder, output = BUNDLED_CATALOG]: string[]) {
     if (!folder) throw new Error('Usage: npm run catalog:build -- SOURCE_FOLDER [OUTPUT_FILE]');
     const curated = readCurated();
-    const compiled = compile(await loadSources(folder), curated);
+    const compiled = compile(await loadSources(folder, curated), curated);
     const bytes = await encodeCatalog(compiled.contents);
     console.log(reportOn(compiled, bytes.length));
     if (bytes.length > MOST_BYTES)

@@ -11,7 +11,7 @@ import type { PublishedRoute } from '../sources/tables';
 import { approachesTo } from '../trailheads/approaches';
 import { learnTrailheads } from '../trailheads/learn';
 import { findRoundTrips } from './found';
-import { rankCourses } from './rank';
+import { rankCourses, removeReprints } from './rank';
 import { walkUsualCourses } from './usual';
 
 /** A way that a published or usual course follows is taken even if it is somewhat longer. */
@@ -40,14 +40,18 @@ export function planCourses(
         approachesOf: remembered((mountain: Mountain) => approachesTo(country, unaided, mountain)),
     });
 
-    markGradedStretches(graph, traced, usual);
-    const known = [...usual, ...traced];
+    const tracedByTop = groupBy(traced, ({ mountain }) => country.topOf(mountain));
+    const published = [...tracedByTop.values()].flatMap((drafts) => removeReprints(graph, drafts));
+    markGradedStretches(graph, published);
+    const known = [...usual, ...published];
     const trodden = wayIdsOf(known.flatMap(({ walk }) => walk));
     const finders = createWayfinders(
         graph,
         (way) => preference(way) * (trodden.has(way.id) ? TRODDEN : 1)
     );
-    const weigh = learnTrailheads(known, (mountain) => approachesTo(country, finders, mountain));
+    const weigh = learnTrailheads(graph, known, (mountain) =>
+        approachesTo(country, finders, mountain)
+    );
 
     // 浅間山 and 前掛山 share a top, and so their courses.
     const knownByTop = groupBy(known, ({ mountain }) => country.topOf(mountain));

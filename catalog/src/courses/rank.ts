@@ -1,18 +1,31 @@
+import type { Mountain } from '@yamashiori/core/catalog/model';
 import { leastBy, sortedBy } from '../collections';
+import { isPopular } from '../gazetteer/mountains';
 import { metresApart } from '../gazetteer/site';
 import type { TrailGraph } from '../graph/trailGraph';
-import { likeness, minutesOf, needsExpert, retracedShare, shareOn } from '../graph/walk';
-import { isRemote } from '../trailheads/starts';
+import { isDetour, likeness, minutesOf, needsExpert, retracedShare, shareOn } from '../graph/walk';
+import { amenityOf, isOnPublicRoad, isRemote } from '../trailheads/starts';
 import type { Draft, RankedDraft } from './draft';
 import { isNearDuplicate } from './found';
+import { isRedundantApproach } from './roadApproach';
 
 const MOST_FEATURED = 8;
+const MAX_FOUND_COUNT = { popular: 11, high: 7, low: 4 };
+const MIN_HIGH_MOUNTAIN_M = 500;
 const STROLL_MINUTES = 70;
 const TREK = { minutes: 14 * 60, timesKnown: 1.8 };
-const LEAST_FEATURED_CHANCE = { alone: 0.004, besideUsual: 0.03 };
+/** The minimum chance of a featured found course on a mountain that has several usual ones. */
+const MIN_CHANCE_BESIDE_USUAL = 0.015;
 const LEAST_LIKENESS = { reprint: 0.8, usual: 0.7 };
 const SAME_COURSE = { endsM: 700, shape: 0.3 };
 
+/** Keeps the catalog under its size limit by listing fewer courses on little-known mountains. */
+function getMaxFoundCount(mountain: Mountain): number {
+    if (isPopular(mountain)) return MAX_FOUND_COUNT.popular;
+    return mountain.elevationM >= MIN_HIGH_MOUNTAIN_M ? MAX_FOUND_COUNT.high : MAX_FOUND_COUNT.low;
+}
+
+/** Whether `b` can replace `a`. An expert course never replaces an ordinary one. */
 function isSameCourse(graph: TrailGraph, a: Draft, b: Draft, least: number): boolean {
     const alike = likeness(graph, a.walk, b.walk);
     const apartM = Math.max(metresApart(a.start, b.start), metresApart(a.end, b.end));
@@ -21,7 +34,7 @@ function isSameCourse(graph: TrailGraph, a: Draft, b: Draft, least: number): boo
         alike >= least &&
         apartM <= SAME_COURSE.endsM &&
         shapeOff <= SAME_COURSE.shape &&
-        needsExpert(graph, a.walk) === needsExpert(graph, b.walk)
+        (needsExpert(graph, a.walk) || !needsExpert(graph, b.walk))
     );
 }
 
@@ -43,7 +56,7 @@ function isTrek(graph: TrailGraph, found: Draft, known: readonly Draft[]): boole
 }
 
 /** Of two editions of a route, the one that warns more: the harder grade, then the longer time. */
-function withoutReprints(graph: TrailGraph, traced: readonly Draft[]): Draft[] {
+export function removeReprints(graph: TrailGraph, traced: readonly Draft[]): Draft[] {
     const caution = ({ published }: Draft) =>
         (published?.difficulty?.charCodeAt(0) ?? 0) * 100 + (published?.hours ?? 0);
     const kept: Draft[] = [];
@@ -54,13 +67,27 @@ function withoutReprints(graph: TrailGraph, traced: readonly Draft[]): Draft[] {
     return kept;
 }
 
+const hasConfirmedStart = ({ origin, start }: Draft) => origin !== 'found' || amenityOf(start) > 0;
+
+/**
+ * Moves an ordinary course to the front. One from an unconfirmed start is often a disused trail,
+ * so it is dropped rather than put before a usual or published course.
+ */
+function promoteOrdinary(graph: TrailGraph, list: readonly Draft[]): Draft[] {
+    const ordinary = list.filter(({ walk }) => !needsExpert(graph, walk));
+    const promoted = list[0]?.origin === 'found' ? ordinary[0] : ordinary.find(hasConfirmedStart);
+    return promoted
+        ? [promoted, ...list.filter((course) => course !== promoted)]
+        : list.filter((course) => !ordinary.includes(course));
+}
+
 /**
  * One mountain's list: the usual courses (as published, where they are), the other published
  * routes with the day's walks before the traverses, and then the courses that we found.
  */
 export function rankCourses(graph: TrailGraph, drafts: readonly Draft[]): RankedDraft[] {
     const from = (origin: Draft['origin']) => drafts.filter((draft) => draft.origin === origin);
-    const published = new Set(withoutReprints(graph, from('published')));
+    const published = new Set(from('published'));
     const list = from('usual').map((usual) => {
         const same = [...published].filter((route) =>
             isSameCourse(graph, usual, route, LEAST_LIKENESS.usual)
@@ -89,9 +116,16 @@ export function rankCourses(graph: TrailGraph, drafts: readonly Draft[]): Ranked
 
     const roundTrips = list.filter(({ start, end }) => start === end);
     for (const found of from('found')) {
+        if (
+            list.filter(({ origin }) => origin === 'found').length >=
+            getMaxFoundCount(found.mountain)
+        )
+            break;
         if (isBehindGate(graph, found, roundTrips) || isTrek(graph, found, roundTrips)) continue;
         if (list.some((other) => other.start === other.end && isNearDuplicate(graph, found, other)))
             continue;
+        if (isRedundantApproach(graph, found, list)) continue;
+        if (list.length > 0 && isDetour(graph, found.walk)) continue;
         // A traverse is not how most people climb a mountain.
         if (
             list.every(({ origin, start, end }) => origin === 'published' && start !== end) &&
@@ -101,15 +135,16 @@ export function rankCourses(graph: TrailGraph, drafts: readonly Draft[]): Ranked
         else list.push(found);
     }
 
-    const firstOrdinary = list.findIndex(({ walk }) => !needsExpert(graph, walk));
-    if (firstOrdinary > 0) list.unshift(...list.splice(firstOrdinary, 1));
-
-    const leastChance = LEAST_FEATURED_CHANCE[from('usual').length > 1 ? 'besideUsual' : 'alone'];
-    let room = MOST_FEATURED - list.filter((course, i) => i === 0 || course.published).length;
-    return list.map((course, i) => {
-        const isRisk =
-            course.origin === 'found' && firstOrdinary >= 0 && needsExpert(graph, course.walk);
-        const deserves = (course.chance ?? 1) >= leastChance && !isRisk;
+    const ordered = promoteOrdinary(graph, list);
+    const hasOrdinary = ordered.some(({ walk }) => !needsExpert(graph, walk));
+    const isCredible = (course: Draft) =>
+        from('usual').length <= 1 ||
+        ((course.chance ?? 1) >= MIN_CHANCE_BESIDE_USUAL &&
+            (hasConfirmedStart(course) || isOnPublicRoad(course.start)));
+    let room = MOST_FEATURED - ordered.filter((course, i) => i === 0 || course.published).length;
+    return ordered.map((course, i) => {
+        const isRisk = course.origin === 'found' && hasOrdinary && needsExpert(graph, course.walk);
+        const deserves = isCredible(course) && !isRisk;
         return { ...course, featured: i === 0 || !!course.published || (deserves && room-- > 0) };
     });
 }

@@ -22,7 +22,8 @@ function romajiOf(reading: string | null, surveyed: string | null): string | nul
     const spelled =
         reading && isKana(reading) ? toRomaji(reading).replace(/([ou])u|(o)o|[-']/g, '$1$2') : null;
     const word = (surveyed ?? spelled)
-        ?.replace(/\s*[(（].*/, '')
+        ?.normalize('NFKC')
+        .replace(/\s*[(（].*/, '')
         .replaceAll(' ', '')
         .toLowerCase();
     return word ? word[0].toUpperCase() + word.slice(1) : null;
@@ -72,6 +73,15 @@ function withoutBorrowedNames(mountains: readonly Mountain[]): Mountain[] {
     });
 }
 
+/** The size of the "Other" list. */
+const MAX_NOTABLE_COUNT = 1500;
+
+/** Clears `notable` after the first `MAX_NOTABLE_COUNT` mountains that have it. */
+function limitNotable(byFame: readonly Mountain[]): Mountain[] {
+    const retained = new Set(byFame.filter(({ notable }) => notable).slice(0, MAX_NOTABLE_COUNT));
+    return byFame.map((mountain) => ({ ...mountain, notable: retained.has(mountain) }));
+}
+
 /** Every mountain, best known first. Its courses are counted later. */
 export function describeMountains(tables: Tables, curated: Curated): Mountain[] {
     const memberships = groupBy(tables.members, (member) => member.peak_id);
@@ -119,7 +129,7 @@ export function describeMountains(tables: Tables, curated: Curated): Mountain[] 
             activeVolcano: isInside(curated.volcanoes, peak),
         };
     });
-    return sortedBy(withoutBorrowedNames(mountains), (mountain) => -mountain.fame);
+    return limitNotable(sortedBy(withoutBorrowedNames(mountains), (mountain) => -mountain.fame));
 }
 
 export const isPopular = ({ listIds, notable }: Mountain) => listIds.length > 0 || notable;

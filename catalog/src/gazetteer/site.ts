@@ -29,6 +29,8 @@ export interface Site extends Located {
     name: string | null;
     reading: string | null;
     eleM: number | null;
+    /** Derived from the published routes. It helps to trace them, and is no input of the trailhead model. */
+    fromPublishedRoutes?: boolean;
 }
 
 const ARRIVALS: readonly SiteKind[] = ['trailhead', 'parking', 'bus', 'station', 'ropeway'];

@@ -1,6 +1,8 @@
 import type { TrailSegment } from '@yamashiori/core/catalog/model';
-import type { Position } from '@yamashiori/core/geo/point';
+import { lngLatOf, type Position } from '@yamashiori/core/geo/point';
 import { createSnapper, type Snap, type Snapper } from '@yamashiori/core/network/snap';
+import { indexPoints, type Located } from '../gazetteer/site';
+import type { ListedGap } from '../sources/curated';
 import { densify } from './shape';
 import { cutWays, gridPositionOf, numberWays, onGrid, pointKey, wayAlong, type Way } from './way';
 
@@ -10,6 +12,9 @@ const GAP_M = 30;
 const END_TO_END_M = 50;
 /** A GSI line that leaves a mapped way and comes back, never farther off than this, is that way. */
 const SAME_TRAIL_M = 80;
+
+/** A listed gap is ignored if either of its points is farther than this from a way. */
+const LISTED_GAP_SNAP_M = 10;
 
 const anyWay = () => true;
 const isAlongside = (snap: Snap | null) =>
@@ -34,8 +39,19 @@ function missingParts(way: Way, osm: Snapper): Way[] {
     return parts;
 }
 
+export interface MendOptions {
+    /** Trails that reach the same summit are joined across `END_TO_END_M`. */
+    summits: readonly Located[];
+    gaps: readonly ListedGap[];
+}
+
 /** Adds GSI's footpaths where there is no way, and joins each loose end to a way just beside it. */
-export function mendWays(osmWays: readonly Way[], gsiWays: readonly Way[]): Way[] {
+export function mendWays(
+    osmWays: readonly Way[],
+    gsiWays: readonly Way[],
+    { summits, gaps }: MendOptions
+): Way[] {
+    const findSummitsNear = indexPoints(summits);
     const osm = createSnapper(osmWays);
     const added = gsiWays.flatMap((way) => missingParts(way, osm));
     const gsi = createSnapper(added);
@@ -56,10 +72,12 @@ export function mendWays(osmWays: readonly Way[], gsiWays: readonly Way[]): Way[
         if (joined.has(pointKey(end))) return;
         const accepts = ({ id, closed, fromNode, toNode }: TrailSegment) =>
             !closed && !ways[id].offGround && fromNode !== farNode && toNode !== farNode;
+        const isAtSummit = findSummitsNear({ lon: end[0], lat: end[1] }, END_TO_END_M).length > 0;
+        const allowsWideGap = (snap: Snap) => isAtSummit || isLooseEnd(snap);
+        const candidates = [osm, gsi].flatMap((map) => map.within(end, END_TO_END_M, accepts));
         const joint =
-            osm.nearest(end, GAP_M, accepts) ??
-            gsi.nearest(end, GAP_M, accepts) ??
-            osm.within(end, END_TO_END_M, accepts).find(isLooseEnd);
+            candidates.find(({ distanceM }) => distanceM <= GAP_M) ??
+            candidates.find(allowsWideGap);
         if (!joint) return;
         const target = gridPositionOf(joint);
         joints.push(joint);
@@ -71,6 +89,14 @@ export function mendWays(osmWays: readonly Way[], gsiWays: readonly Way[]): Way[
         if (way.kind === 'paved' || way.closed || way.offGround) continue;
         if (degree[way.fromNode] === 1) join(way, way.line[0], way.toNode);
         if (degree[way.toNode] === 1) join(way, way.line[way.line.length - 1], way.fromNode);
+    }
+    for (const { from, to } of gaps) {
+        const ends = [from, to].flatMap(
+            (point) => osm.nearest(lngLatOf(point), LISTED_GAP_SNAP_M) ?? []
+        );
+        if (ends.length < 2) continue;
+        joints.push(...ends);
+        links.push(wayAlong(ends.map(gridPositionOf)));
     }
     return [...cutWays(ways, joints), ...links];
 }

@@ -7,7 +7,7 @@ import type { TrailSources } from '../sources/trails';
 import { joinChains } from './chains';
 import { componentsOf } from './components';
 import { finishShape, layOnTerrain } from './heights';
-import { mendWays } from './mend';
+import { mendWays, type MendOptions } from './mend';
 import { findRoadHeads, type RoadHead } from './roadHeads';
 import { withRoadLinks } from './roadLinks';
 import { isFootpath, lengthOf, numberWays, pointKey, type Way } from './way';
@@ -38,9 +38,10 @@ export function trailsAmong(ways: readonly Way[]): Way[] {
 export async function prepareWays(
     { osmWays, gsiWays }: TrailSources,
     goals: readonly Goal[],
-    tileFolder: string
+    tileDirectory: string,
+    mendOptions: MendOptions
 ): Promise<PreparedWays> {
-    const all = mendWays(osmWays, gsiWays);
+    const all = mendWays(osmWays, gsiWays, mendOptions);
     numberWays(all);
     const network = buildNetwork(all);
     const snapper = createSnapper(all);
@@ -58,10 +59,10 @@ export async function prepareWays(
             kind === 'paved' ? [] : [line[0], line[line.length - 1]].map(pointKey)
         )
     );
-    const heads = findRoadHeads(all, network).filter((head) =>
+    const heads = findRoadHeads(all, network, snapper).filter((head) =>
         unpavedEnds.has(pointKey(lngLatOf(head)))
     );
-    const laid = await layOnTerrain(ways, tileFolder);
+    const laid = await layOnTerrain(ways, tileDirectory);
     const headKeys = new Set(heads.map((head) => pointKey(lngLatOf(head))));
     return { ways: joinChains(laid, headKeys).map(finishShape), heads };
 }

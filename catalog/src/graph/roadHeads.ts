@@ -1,5 +1,6 @@
 import type { Network } from '@yamashiori/core/network/network';
 import { createSearch } from '@yamashiori/core/network/search';
+import type { Snapper } from '@yamashiori/core/network/snap';
 import type { Located } from '../gazetteer/site';
 import { isFootpath, lengthOf, ROAD_CLASSES, type RoadClass, type Way } from './way';
 
@@ -12,7 +13,11 @@ export interface RoadHead extends Located {
     /** The drive from a through road, rough roads counting extra; Infinity if there is none. */
     driveM: number;
     roadEnds: boolean;
+    /** A dead end with no mapped road within `ROAD_SEARCH_RADIUS_M`. */
+    isolated: boolean;
 }
+
+const ROAD_SEARCH_RADIUS_M = 300;
 
 const ROUGHNESS: Record<RoadClass, number> = {
     none: Infinity,
@@ -23,7 +28,11 @@ const ROUGHNESS: Record<RoadClass, number> = {
 };
 
 /** Needs all the roads, so it runs before they are thinned out. */
-export function findRoadHeads(ways: readonly Way[], network: Network): RoadHead[] {
+export function findRoadHeads(
+    ways: readonly Way[],
+    network: Network,
+    snapper: Snapper
+): RoadHead[] {
     const { arcHead, exits, firstExit } = network;
     const arcCost = new Float64Array(arcHead.length).fill(Infinity);
     for (const { id, road, closed, line } of ways) {
@@ -56,6 +65,13 @@ export function findRoadHeads(ways: readonly Way[], network: Network): RoadHead[
             road: ROAD_CLASSES[Math.max(0, ...roads.map((way) => ROAD_CLASSES.indexOf(way.road)))],
             driveM: drive.cost[node],
             roadEnds: (paved.length || roads.length) === 1,
+            isolated:
+                roads.length === 0 &&
+                !snapper.nearest(
+                    [lon, lat],
+                    ROAD_SEARCH_RADIUS_M,
+                    ({ id }) => ways[id].road !== 'none'
+                ),
         });
     }
     return heads;

@@ -39,7 +39,8 @@ export interface TrailGraph {
 const LEAST_NETWORK_M = 300;
 const SAME_NODE_M = 12;
 
-function nearestEndOr(snap: Snap): TrailSpot {
+/** Moves `snap` to an end of its way if one is within `SAME_NODE_M`. */
+export function snapToEnd(snap: Snap): TrailSpot {
     const { line } = snap.segment;
     const at = [0, line.length - 1].find(
         (end) => distanceM(line[end], snap.position) < SAME_NODE_M
@@ -71,7 +72,7 @@ export function buildTrailGraph(uncut: readonly Way[], anchors: readonly Anchor[
         const snap =
             snaps.find((each) => each.distanceM <= footpathM && isFootpath(each.segment)) ??
             snaps[0];
-        if (snap) spots.set(point, nearestEndOr(snap));
+        if (snap) spots.set(point, snapToEnd(snap));
     }
     const ways = cutWays(uncut, [...spots.values(), ...uncut.flatMap(cutsForLength)]);
     numberWays(ways);

@@ -1,7 +1,9 @@
 import { legOfArc } from '@yamashiori/core/catalog/courseWay';
 import { pathOf, type Path } from '@yamashiori/core/course/path';
+import { distanceM, lngLatOf } from '@yamashiori/core/geo/point';
 import { sumClimb } from '@yamashiori/core/track/climb';
 import { sumOf } from '../collections';
+import type { Located } from '../gazetteer/site';
 import type { TrailGraph } from './trailGraph';
 import type { Way } from './way';
 
@@ -34,6 +36,29 @@ export const gainOf = (graph: TrailGraph, walk: Walk) =>
     sumClimb(pathOfWalk(graph, walk).line.map((position) => position[2]))?.gainM ?? 0;
 
 export const wayIdsOf = (walk: Walk) => new Set(walk.map((arc) => arc >> 1));
+
+/** The indexes of the arcs of `walk` that end within `radiusM` of `point`. */
+export function findPassIndexes(
+    { network, positionOf }: TrailGraph,
+    walk: Walk,
+    point: Located,
+    radiusM: number
+): number[] {
+    const target = lngLatOf(point);
+    return [...walk.keys()].filter(
+        (index) => distanceM(target, positionOf(network.arcHead[walk[index]])) <= radiusM
+    );
+}
+
+const DETOUR = { minRatio: 8, minLengthM: 6000 };
+
+/** Whether `walk` is over `DETOUR.minRatio` times the distance from its start to its farthest point. */
+export function isDetour(graph: TrailGraph, walk: Walk): boolean {
+    const lengthM = metresOf(graph, walk);
+    if (lengthM < DETOUR.minLengthM) return false;
+    const { line } = pathOfWalk(graph, walk);
+    return line.every((position) => distanceM(line[0], position) * DETOUR.minRatio < lengthM);
+}
 
 const knownWayIds = new WeakMap<Walk, Set<number>>();
 

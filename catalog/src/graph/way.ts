@@ -16,8 +16,6 @@ export interface Way extends TrailSegment {
     mappedBy: 'both' | 'osm' | 'gsi';
     /** A bridge or a tunnel. */
     offGround: boolean;
-    /** One-way for the courses, but not on the phone: a hiker in trouble may go back down it. */
-    mayTurnBack: boolean;
 }
 
 export function wayAlong(line: Position[], traits: Partial<Way> = {}): Way {
@@ -34,7 +32,6 @@ export function wayAlong(line: Position[], traits: Partial<Way> = {}): Way {
         road: traits.road ?? 'none',
         mappedBy: traits.mappedBy ?? 'both',
         offGround: traits.offGround ?? false,
-        mayTurnBack: traits.mayTurnBack ?? false,
         line,
     };
 }

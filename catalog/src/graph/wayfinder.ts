@@ -6,7 +6,7 @@ import { likeness, obeysOneWays, reversed, type Walk } from './walk';
 import type { Way } from './way';
 
 const DOUBT = { both: 1, osm: 1.35, gsi: 1.8 };
-const ROAD_DISLIKE = { none: 1, track: 1.25, service: 1.35, minor: 1.45, major: 1.8 };
+const ROAD_DISLIKE = { none: 1, track: 1.5, service: 1.6, minor: 1.7, major: 2.1 };
 const RETRACING = 3;
 const ALTERNATIVES = { wanted: 10, tried: 300, mostAlike: 0.88 };
 

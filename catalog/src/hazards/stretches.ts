@@ -12,8 +12,7 @@ const VARIANT_M = 300;
 const MOST_WINDING = 3;
 
 function mark(way: Way, { sort, name }: ListedStretch, against: boolean): void {
-    if (sort === 'one-way' || sort === 'ascent') {
-        way.mayTurnBack = sort === 'ascent';
+    if (sort === 'one-way') {
         if (against && !way.oneWay) way.line = [...way.line].reverse();
         way.oneWay = true;
     } else if (sort === 'closed') {

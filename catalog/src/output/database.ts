@@ -57,9 +57,7 @@ function tablesOf(contents: CatalogContents): Record<string, SqlValue[][]> {
     // Numbered cell by cell, neighbours get near ids, whose differences take a byte each.
     const inOrder = sortedBy(contents.ways, ({ line }) => cellOf(line[0]));
     const storedIds = new Map(inOrder.map((way, index) => [way.id, index]));
-    const segments = inOrder.map((way) =>
-        wayAlong(way.line, way.mayTurnBack ? { ...way, oneWay: false } : way)
-    );
+    const segments = inOrder.map((way) => wayAlong(way.line, way));
     numberWays(segments);
 
     return {

@@ -1,6 +1,5 @@
 import type { Mountain } from '@yamashiori/core/catalog/model';
 import { lngLatOf } from '@yamashiori/core/geo/point';
-import type { Snapper } from '@yamashiori/core/network/snap';
 import { foldName } from '@yamashiori/core/search/fold';
 import { sortedBy } from '../collections';
 import type { Country } from '../country';
@@ -13,7 +12,10 @@ import { namesOnTheWay, stemOf } from './wording';
 /** A name in a route's title that the map knows: the route has to touch one of these ways. */
 export interface Clue {
     wayIds: ReadonlySet<number>;
+    /** The node of the named site. */
     node: number | undefined;
+    /** A node on the named trail. */
+    trailNode: number | undefined;
 }
 
 /** A start that could be a route's end. Less doubt is better. */
@@ -23,17 +25,21 @@ export interface PossibleEnd {
     doubt: number;
 }
 
+/** Titles abbreviate: 涸沢 for 涸沢ヒュッテ, 北穂 for 北穂高岳. Earlier suffixes take priority. */
+const NAME_SUFFIXES = ['', '岳', '山', '高岳', '小屋', 'ヒュッテ'].map(foldName);
+/** An unconfirmed end may be at most this far from the places that carry its name. */
+const MAX_NAMESAKE_M = 5000;
+const VALLEY_LABEL_RADIUS_M = 400;
 const HEIGHT_OFF_M = { named: 50, unnamed: 25 };
 /** A map label stands beside what it names. */
 const reachOf = ({ kind }: Pick<Site, 'kind'>) =>
     kind === 'hamlet' || kind === 'label' ? 700 : 300;
 
 export const spanOf = ({ km, shape }: PublishedRoute) =>
-    Math.min(25_000, km * (shape === 'traverse' ? 900 : 500) + 500);
+    Math.min(35_000, km * (shape === 'traverse' ? 900 : 500) + 500);
 
 export function cluesOf(
-    { graph, sitesNear }: Country,
-    snapper: Snapper,
+    { graph, snapper, sitesNear }: Country,
     route: PublishedRoute,
     mountain: Mountain
 ): Clue[] {
@@ -45,6 +51,11 @@ export function cluesOf(
     const sites = withNames(
         sitesNear(mountain, spanOf(route)).filter(
             ({ kind }) => !['hamlet', 'label', 'bus'].includes(kind)
+        )
+    );
+    const valleys = withNames(
+        sitesNear(mountain, spanOf(route)).filter(
+            ({ kind, name }) => kind === 'label' && /[沢谷平]$/.test(name ?? '')
         )
     );
     const trails = withNames(
@@ -60,42 +71,59 @@ export function cluesOf(
             }))
     );
     return names.flatMap((name) => {
-        const spots = sites
-            .filter(({ folded }) => [name, `${name}岳`, `${name}山`].includes(folded))
-            .map(({ thing }) => thing);
+        const spots = NAME_SUFFIXES.flatMap((suffix) =>
+            sites.filter(({ folded }) => folded === name + suffix).map(({ thing }) => thing)
+        );
+        const valley = valleys.find(({ folded }) => folded === name)?.thing;
+        const valleyTrails = valley ? snapper.within(lngLatOf(valley), VALLEY_LABEL_RADIUS_M) : [];
+        const trailIds = [
+            ...trails.filter(({ folded }) => folded.includes(name)).map(({ thing }) => thing.id),
+            ...valleyTrails.map(({ segment }) => segment.id),
+        ];
+        const trailNode =
+            trailIds.length > 0
+                ? graph.network.arcHead[2 * trailIds[trailIds.length >> 1]]
+                : undefined;
         const wayIds = new Set([
             ...spots.flatMap((spot) =>
                 snapper.within(lngLatOf(spot), 150).map(({ segment }) => segment.id)
             ),
-            ...trails.filter(({ folded }) => folded.includes(name)).map(({ thing }) => thing.id),
+            ...trailIds,
         ]);
         return wayIds.size > 0
-            ? { wayIds, node: spots.map(graph.nodeOf).find((node) => node !== undefined) }
+            ? {
+                  wayIds,
+                  node: spots.map(graph.nodeOf).find((node) => node !== undefined),
+                  trailNode,
+              }
             : [];
     });
 }
 
 interface EndSought {
-    name: string;
+    /** The name in the route's row, then the one in its title. */
+    names: readonly string[];
     eleM: number;
     /** Named things around the mountain. */
     landmarks: readonly (Located & Pick<Site, 'kind' | 'name'>)[];
     /** The nodes from which the summit can be reached in time, nearest first. */
     inReach: readonly number[];
+    /** Whether a point lies in the publisher's prefecture. */
+    isInRegion(point: Located): boolean;
 }
 
 /** Starts at the published height: those beside something of the published name if there are any. */
 export function possibleEnds(
     { graph, starts }: Country,
-    { name, eleM, landmarks, inReach }: EndSought
+    { names, eleM, landmarks, inReach, isInRegion }: EndSought
 ): PossibleEnd[] {
-    const stem = stemOf(name);
+    const stems = names.map(stemOf).filter((stem) => stem.length > 1);
     const namesakes = landmarks.filter((site) => {
-        const other = site.name && stem.length > 1 ? stemOf(site.name) : '';
+        const other = site.name ? stemOf(site.name) : '';
         return (
             other.length > 1 &&
             site.kind !== 'summit' &&
-            (other.includes(stem) || (other.length > 2 && stem.includes(other)))
+            stems.some((stem) => other.includes(stem) || (other.length > 2 && stem.includes(other)))
         );
     });
     const ownNodes = new Set(namesakes.map(graph.nodeOf));
@@ -117,9 +145,16 @@ export function possibleEnds(
             };
         });
     const isPlaced = ends.some((end) => end.named);
-    const likely = ends.filter(
-        ({ start, named, away }) =>
-            named || (offM(start.node) <= HEIGHT_OFF_M.unnamed && (!isPlaced || away <= 4))
-    );
+    const isStation = names[0].endsWith('駅');
+    const likely = ends.filter(({ start, named, away }) => {
+        if (named) return true;
+        if (isStation || (isPlaced && away > 4)) return false;
+        if (
+            namesakes.length > 0 &&
+            namesakes.every((site) => metresApart(site, start) > MAX_NAMESAKE_M)
+        )
+            return false;
+        return offM(start.node) <= HEIGHT_OFF_M.unnamed && isInRegion(start);
+    });
     return sortedBy(likely.slice(0, 150), (end) => end.doubt);
 }

@@ -1,9 +1,11 @@
 import { sortedBy } from '../collections';
+import type { Located } from '../gazetteer/site';
 import type { TrailGraph } from '../graph/trailGraph';
 import { gainOf, likeness, metresOf, minutesOf } from '../graph/walk';
 import type { PublishedRoute } from '../sources/tables';
 import type { Clue } from './clues';
 import type { Option } from './options';
+import { hasArbitraryEnd, isPadded } from './plausibility';
 
 /** A walk has to agree more closely when no name on the map bears it out. */
 const LENGTH_OFF = { borneOut: 0.15, guessed: 0.12 };
@@ -27,6 +29,7 @@ function misfitOf(
     const lengthM = metresOf(graph, walk);
     const lengthOff = Math.abs(lengthM / (route.km * 1000) - 1);
     if (lengthOff > Math.max(LENGTH_OFF[trust], ROUNDING_M / lengthM)) return null;
+    if (route.shape === 'traverse' && !(from.named && to.named) && detour > 0.1) return null;
 
     const met = clues
         .map(({ wayIds }) => walk.findIndex((arc) => wayIds.has(arc >> 1)))
@@ -46,7 +49,7 @@ function misfitOf(
         gainOff * 6 +
         missed * 3 +
         outOfOrder * 0.3 +
-        detour * 2 +
+        detour * 4 +
         unlikely * 2 +
         (from.doubt + to.doubt) / 2
     );
@@ -57,16 +60,17 @@ export function bestOption(
     graph: TrailGraph,
     route: PublishedRoute,
     clues: readonly Clue[],
-    options: readonly Option[]
+    options: readonly Option[],
+    otherTrailheads: readonly Located[]
 ): Option | null {
     const fitting = options.flatMap((option) => {
         const misfit = misfitOf(graph, route, clues, option);
-        return misfit === null ? [] : { ...option, misfit };
+        return misfit === null || isPadded(graph, option) ? [] : { ...option, misfit };
     });
     const [best, ...others] = sortedBy(fitting, ({ misfit }) => misfit);
     const hasRival = others.some(
         ({ walk, misfit }) =>
             misfit - best.misfit < RIVAL.misfit && likeness(graph, walk, best.walk) < RIVAL.likeness
     );
-    return best && !hasRival ? best : null;
+    return best && !hasRival && !hasArbitraryEnd(graph, best, otherTrailheads) ? best : null;
 }

@@ -27,24 +27,25 @@ interface Sought {
 /** Other ways than the best one are tried from this many of the likeliest ends. */
 const EXPLORED_ENDS = 4;
 /** A loop that comes back the same way for more than this is a round trip with a wobble. */
-const MOST_RETRACED = 0.7;
+const MOST_RETRACED = 0.65;
 
-/** The usual round trips that a route's title describes. They know trails that the map leaves unnamed. */
+/** The usual courses that a route's title describes. They know trails that the map leaves unnamed. */
 export function usualOptions(
     graph: TrailGraph,
     route: PublishedRoute,
     usual: readonly Draft[],
     froms: readonly PossibleEnd[]
 ): Option[] {
-    if (route.shape !== 'round-trip') return [];
-    return usual.flatMap(({ walk, start, via }) => {
+    if (route.shape === 'traverse') return [];
+    return usual.flatMap(({ walk, start, end: finish, via }) => {
         const from = froms.find((end) => end.named && end.start === start);
         const isDescribed = namesOnTheWay(route).every((name) =>
             foldName(via ?? '').includes(name)
         );
-        return from && isDescribed && retracedShare(graph, walk) === 1
-            ? { walk, from, to: from, detour: 0 }
-            : [];
+        const retraced = retracedShare(graph, walk);
+        const hasShape =
+            route.shape === 'loop' ? start === finish && retraced <= MOST_RETRACED : retraced === 1;
+        return from && isDescribed && hasShape ? { walk, from, to: from, detour: 0 } : [];
     });
 }
 
@@ -65,11 +66,13 @@ export function optionsFor(graph: TrailGraph, finder: Wayfinder, sought: Sought)
         });
 
     // The title does not say where among its names the summit comes.
-    const named = clues.flatMap((clue) => clue.node ?? []);
-    const tours =
-        named.length === 0
-            ? []
-            : [...named, top].map((_, i) => [...named.slice(0, i), top, ...named.slice(i)]);
+    const siteNodes = clues.flatMap(({ node }) => node ?? []);
+    const allNodes = clues.flatMap(({ node, trailNode }) => node ?? trailNode ?? []);
+    const tours = (allNodes.length > siteNodes.length ? [siteNodes, allNodes] : [siteNodes])
+        .filter((nodes) => nodes.length > 0)
+        .flatMap((nodes) =>
+            [...nodes, top].map((_, i) => [...nodes.slice(0, i), top, ...nodes.slice(i)])
+        );
 
     if (shape === 'round-trip') {
         const { walkFrom } = finder.towards(top, maxMinutes);

@@ -38,23 +38,28 @@ export function stemOf(name: string): string {
 }
 
 /** The names that a route's title gives besides its ends, in order. */
-export function namesOnTheWay({ route, start, end, mountain }: PublishedRoute): string[] {
+export function namesOnTheWay({ route, start, end, mountain, shape }: PublishedRoute): string[] {
+    // A traverse is often titled after a place on its way, not after its summit.
+    const excluded = shape === 'traverse' ? [start, end] : [start, end, mountain];
     const names = route
         .replace(/^【.】/, '')
         .split(/[→・、()<>【】[\]\s~〜]/)
         .map((name) => name.replace(/(経由|往復|下山|周回|縦走|登山|コース|ルート)+$/, ''))
-        .filter(
-            (name) =>
-                name.length > 1 && ![start, end, mountain].some((known) => known.includes(name))
-        );
+        .filter((name) => name.length > 1 && !excluded.some((known) => known.includes(name)));
     return [...new Set(names.map(foldName))];
+}
+
+/** The names in a title's parentheses: 中房温泉 and 上高地 in 表銀座(中房温泉・上高地). */
+export function parseTitleEnds({ route }: PublishedRoute): string[] {
+    return /\((?!往復)([^()→]+)\)/.exec(route)?.[1].split('・') ?? [];
 }
 
 /** The ridge or trail that the title names, as in 烏帽子岳(高瀬ダム)<ブナ立尾根>. */
 export function viaOf({ route, mountain }: PublishedRoute): string | null {
     const via =
         /<(.+?)>/.exec(route)?.[1] ?? /[\s(]([^\s()→~]+(?:コース|ルート))\)?$/.exec(route)?.[1];
-    if (!via || via.includes(mountain) || /周回|一周/.test(via)) return null;
+    if (!via || via.includes(mountain) || via.endsWith('登山口') || /周回|一周/.test(via))
+        return null;
     return via
         .replace(/経由|往復/g, '')
         .split('・')

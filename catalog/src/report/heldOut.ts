@@ -99,7 +99,7 @@ export function testOnHeldOut(
         const fitted = [...traced, ...usual].filter(
             ({ mountain }) => foldOf.get(mountain) !== fold
         );
-        const weigh = learnTrailheads(fitted, approachesOf);
+        const weigh = learnTrailheads(graph, fitted, approachesOf);
         const pace = paceOf(fitted);
         for (const [mountain, own] of roundTrips) {
             if (!mountain || foldOf.get(mountain) !== fold) continue;

@@ -2,6 +2,8 @@ import { median } from '../collections';
 import type { Compiled } from '../compile';
 import { AGREEMENT, FOLDS, type Score } from './heldOut';
 
+const EXAMPLE_COUNT = 5;
+
 const percent = (share: number | undefined) =>
     share === undefined || Number.isNaN(share) ? 'n/a' : `${(share * 100).toFixed(1)}%`;
 const errorOf = (ratios: number[]) => percent(median(ratios.map((ratio) => Math.abs(ratio - 1))));
@@ -24,7 +26,7 @@ const row = (label: string, ...cells: (string | number)[]) =>
     (label.padEnd(40) + cells.map((cell) => String(cell).padEnd(22)).join('')).trimEnd();
 
 export function reportOn(
-    { contents, routes, traced, heldOut, missing }: Compiled,
+    { contents, routes, traced, heldOut, findings, missing }: Compiled,
     byteCount: number
 ): string {
     const { mountains, places, ways, courses } = contents;
@@ -59,13 +61,25 @@ export function reportOn(
         row('Named trailheads', trailheads.length),
         row(
             '  not counting those named "near …"',
-            trailheads.filter((name) => !name.endsWith('付近')).length
+            trailheads.filter((name) => !/付近|[東西南北]側/.test(name)).length
         ),
         '',
         `On mountains not fitted on (${FOLDS} folds; start within ${AGREEMENT.startM} m of height, length within ${percent(AGREEMENT.length)})`,
         row('', 'Model alone', 'With the usual courses'),
         ...Object.entries(MEASURES).map(([label, of]) =>
             row(label, of(heldOut.modelAlone), of(heldOut.withUsual))
+        ),
+        '',
+        'Courses shown at first that need a review, and the first of their ids',
+        ...findings.map(({ label, courses: flagged }) =>
+            row(
+                label,
+                flagged.length,
+                flagged
+                    .slice(0, EXAMPLE_COUNT)
+                    .map(({ listed }) => listed.id)
+                    .join(' ')
+            )
         ),
         '',
         `Pace fitted on all traced routes: ${pace.join(', ')}`,

@@ -28,11 +28,19 @@ const highArea = area.extend({ above_m: numberCell });
 export type HighArea = z.infer<typeof highArea>;
 
 const stretch = z.object({
-    sort: z.enum(['closed', 'expert', 'chain', 'one-way', 'ascent', 'trail']),
+    sort: z.enum(['closed', 'expert', 'chain', 'one-way', 'trail']),
     name: text,
     through: points,
 });
 export type ListedStretch = z.infer<typeof stretch>;
+
+const MAX_LISTED_GAP_M = 100;
+const gap = z
+    .object({ name: text, from: point, to: point })
+    .refine(({ from, to }) => metresApart(from, to) <= MAX_LISTED_GAP_M, {
+        error: `Expected "from" and "to" at most ${MAX_LISTED_GAP_M} m apart`,
+    });
+export type ListedGap = z.infer<typeof gap>;
 
 const usualCourse = z.object({
     id: text,
@@ -43,6 +51,10 @@ const usualCourse = z.object({
     finish: optionalText.pipe(point.nullable()),
 });
 export type UsualCourse = z.infer<typeof usualCourse>;
+
+export function listCoursePoints({ trailhead, up, down, finish }: UsualCourse): ListedPoint[] {
+    return [trailhead, ...up, ...down, finish ?? trailhead];
+}
 
 /** The model-labelled lists in `catalog/lists`. Each file's first lines say what it holds. */
 export function readCurated(folder = join(__dirname, '../../lists')) {
@@ -63,6 +75,8 @@ export function readCurated(folder = join(__dirname, '../../lists')) {
         keepToTrail: read('keep-to-trail', highArea),
         volcanoes: read('volcanoes', area),
         stretches: read('stretches', stretch),
+        gaps: read('gaps', gap),
+        motorRoads: read('motor-roads', z.object({ name: text })).map((row) => row.name),
         forks: read('forks', z.object({ fork: point })).map((row) => row.fork),
         usualCourses: read('usual-courses', usualCourse),
     };

@@ -12,12 +12,14 @@ export interface Approach {
     start: Start;
     up: Walk;
     traits: number[];
+    /** A usual course of another mountain starts at this very node. */
+    isListed: boolean;
 }
 
 /** All of the nearest starts are weighed, and beyond them only the well-equipped ones. */
 const WEIGHED = { nearest: 120, equipped: 80 };
 const LEAST = { lengthM: 250, unpavedM: 150, climbM: 15 };
-const MOST_PAVED_M = 8000;
+const MOST_PAVED_M = 6000;
 
 const longestClimbMinutes = ({ elevationM }: Mountain) => Math.min(960, 150 + elevationM * 0.27);
 
@@ -31,24 +33,31 @@ export function approachesTo(
     const top = country.topOf(mountain);
     if (top === undefined) return [];
     const topM = graph.positionOf(top)[2] ?? mountain.elevationM;
+    const isListedForOthers = (node: number) =>
+        starts.getUsualMountainIds(node).some((id) => id !== mountain.id);
     const seen = new Set<number>();
 
     const climbs = (finder: Wayfinder) => {
         const { nodes, walkFrom } = finder.towards(top, longestClimbMinutes(mountain));
         const found: Approach[] = [];
-        for (const node of nodes.filter((each) => starts.has(each) && !seen.has(each))) {
+        for (const node of nodes.filter(
+            (each) => (starts.has(each) || isListedForOthers(each)) && !seen.has(each)
+        )) {
             seen.add(node);
             if (found.length >= WEIGHED.nearest + WEIGHED.equipped) continue;
             const start = starts.at(node);
 
             const isEquipped =
-                start.signs.isStation || start.signs.isTrailhead || amenityOf(start) >= 1.5;
+                isListedForOthers(node) ||
+                start.signs.isStation ||
+                start.signs.isTrailhead ||
+                amenityOf(start) >= 1.5;
             if (
                 !(topM - start.eleM >= LEAST.climbM) ||
                 (found.length >= WEIGHED.nearest && !isEquipped)
             )
                 continue;
-            if (isRemote(start)) continue;
+            if (isRemote(start) && !isListedForOthers(node)) continue;
             const up = walkFrom(node);
             const [lengthM, pavedM] = [
                 metresOf(graph, up),
@@ -63,6 +72,7 @@ export function approachesTo(
             found.push({
                 start,
                 up,
+                isListed: isListedForOthers(node),
                 traits: traitsOf(country, mountain, start, up),
             });
         }

@@ -1,10 +1,11 @@
 import type { Mountain } from '@yamashiori/core/catalog/model';
-import { groupBy, remembered } from '../collections';
+import { addTo, groupBy, remembered } from '../collections';
 import type { Draft } from '../courses/draft';
 import { indexPoints, metresApart } from '../gazetteer/site';
+import type { TrailGraph } from '../graph/trailGraph';
 import type { Approach } from './approaches';
 import { chancesOf, fitChoices } from './choiceModel';
-import type { Start } from './starts';
+import { hasTransit, isOnPublicRoad, type Start } from './starts';
 
 /** A car park, its bus stop and the foot of the trail are one trailhead. */
 export const SAME_START_M = 200;
@@ -15,6 +16,7 @@ export interface WeighedApproach extends Approach {
 
 /** Learns from known courses what marks a real start. The result weighs any mountain's approaches. */
 export function learnTrailheads(
+    graph: TrailGraph,
     known: readonly Draft[],
     approachesOf: (mountain: Mountain) => Approach[]
 ) {
@@ -24,11 +26,30 @@ export function learnTrailheads(
         )
     );
     const usesOf = remembered((start: Start) => usesNear(start, SAME_START_M));
+    const mountainsByNode = new Map<number, Mountain[]>();
+    for (const { walk, mountain } of known.filter(({ start, end }) => start === end))
+        for (const arc of walk) addTo(mountainsByNode, graph.network.arcHead[arc], mountain);
+
+    const startsOtherCourse = (start: Start, mountain: Mountain) =>
+        usesOf(start).some((use) => use.mountain !== mountain);
+    /** Whether another mountain's known course walks past `start` instead of beginning there. */
+    const isWalkedPast = (start: Start, mountain: Mountain) =>
+        !startsOtherCourse(start, mountain) &&
+        (mountainsByNode.get(start.node) ?? []).some((other) => other !== mountain);
+    const isBehindTrailhead = (start: Start, mountain: Mountain) =>
+        isWalkedPast(start, mountain) &&
+        !isOnPublicRoad(start) &&
+        !hasTransit(start) &&
+        !start.signs.parking;
+
     const optionsOf = (mountain: Mountain, approaches: Approach[]) =>
-        approaches.map(({ start, traits }) => {
-            const servesOthers = usesOf(start).some((use) => use.mountain !== mountain);
-            return Float64Array.of(...traits, Number(servesOthers));
-        });
+        approaches.map(({ start, traits }) =>
+            Float64Array.of(
+                ...traits,
+                Number(startsOtherCourse(start, mountain)),
+                Number(isWalkedPast(start, mountain))
+            )
+        );
 
     const weights = fitChoices(
         [...groupBy(known, (course) => course.mountain)].flatMap(([mountain, own]) => {
@@ -45,7 +66,9 @@ export function learnTrailheads(
     );
 
     return (mountain: Mountain): WeighedApproach[] => {
-        const approaches = approachesOf(mountain);
+        const approaches = approachesOf(mountain).filter(
+            ({ start }) => !isBehindTrailhead(start, mountain)
+        );
         const chances = chancesOf(weights, optionsOf(mountain, approaches));
         return approaches.map((approach, i) => ({ ...approach, chance: chances[i] }));
     };

@@ -1,4 +1,5 @@
 import type { Place } from '@yamashiori/core/catalog/model';
+import { bearingDeg, lngLatOf } from '@yamashiori/core/geo/point';
 import { addTo, leastBy, remembered, sortedBy } from '../collections';
 import type { Country } from '../country';
 import type { Draft } from '../courses/draft';
@@ -6,7 +7,7 @@ import { TRAILHEAD_NAME } from '../gazetteer/gather';
 import { placeOf } from '../gazetteer/places';
 import { indexPoints, metresApart, type Site, type SiteKind } from '../gazetteer/site';
 import { SAME_START_M } from './learn';
-import { isRemote, type Start } from './starts';
+import { isOnPublicRoad, isRemote, type Start } from './starts';
 
 /** How far off each kind of thing may be and still lend a start its name. */
 const NAMING_REACH_M: Partial<Record<SiteKind, number>> = {
@@ -29,6 +30,8 @@ const NAMING_REACH_M: Partial<Record<SiteKind, number>> = {
 };
 const SAME_PLACE_M = 100;
 const VICINITY_M = 1200;
+const SUMMIT_NAMING_RADIUS_M = 6000;
+const COMPASS_POINTS = ['北', '北東', '東', '南東', '南', '南西', '西', '北西'];
 const VICINITY_KINDS: readonly SiteKind[] = [
     'hamlet',
     'label',
@@ -45,6 +48,18 @@ function labelOf({ kind, name }: Site): string | null {
     return kind === 'bus' && name && !TRAILHEAD_NAME.test(name) && !/バス|駐車場$/.test(name)
         ? `${name}バス停`
         : name;
+}
+
+/** The side of the higher of the two nearest summits that `start` lies on, as in 真昼岳北側. */
+function nameBySummit(sitesNear: Country['sitesNear'], start: Start): string | null {
+    const summits = sitesNear(start, SUMMIT_NAMING_RADIUS_M).filter(
+        ({ kind }) => kind === 'summit'
+    );
+    const summit = leastBy(summits.slice(0, 2), ({ eleM }) => -(eleM ?? 0));
+    if (!summit) return null;
+    const sector =
+        Math.round(bearingDeg(lngLatOf(summit), lngLatOf(start)) / 45) % COMPASS_POINTS.length;
+    return `${summit.name}${COMPASS_POINTS[sector]}側`;
 }
 
 /** A name from what stands at the start, else from its road, else from what it is near (付近). */
@@ -73,7 +88,8 @@ function nameFromMap({ graph, sitesNear }: Country, start: Start) {
     );
     const isClose = near && metresApart(start, near) <= VICINITY_M / 2;
     return {
-        name: way && !isClose ? way.name : near ? `${near.name}付近` : null,
+        name:
+            way && !isClose ? way.name : near ? `${near.name}付近` : nameBySummit(sitesNear, start),
         reading: null,
         vague: true,
     };
@@ -112,7 +128,8 @@ export function nameTrailheads(
     }
 
     function describe(start: Start): Trailhead {
-        const known = given.get(start) ?? given.get(givenNear(start, SAME_START_M)[0]);
+        const neighbours = givenNear(start, SAME_START_M);
+        const known = given.get(neighbours.find((other) => listed.has(other)) ?? neighbours[0]);
         const { name, reading, vague } = known
             ? { name: known, reading: null, vague: false }
             : nameFromMap(country, start);
@@ -125,7 +142,16 @@ export function nameTrailheads(
         );
         const kind =
             site?.kind === 'station' || site?.kind === 'ropeway' ? site.kind : kindOf(start);
-        const trailhead = { place: placeOf({ ...start, kind, name, reading }), vague };
+        const isAmbiguous =
+            vague &&
+            name &&
+            byName.get(name)?.some((other) => metresApart(other.place, start) <= 2 * VICINITY_M);
+        const uniqueName = isAmbiguous
+            ? `${name}（標高${Math.round(start.eleM / 10) * 10}m）`
+            : name;
+        const place = placeOf({ ...start, kind, name: uniqueName, reading });
+        if (kind === 'trailhead' && isOnPublicRoad(start)) place.onPublicRoad = true;
+        const trailhead = { place, vague };
         addTo(byName, name, trailhead);
         return trailhead;
     }

@@ -1,16 +1,16 @@
 import { TRAILHEAD_NAME } from '../gazetteer/gather';
 import {
+    indexPoints,
     isArrival,
     metresApart,
     type Located,
-    type Nearby,
     type Site,
     type SiteKind,
 } from '../gazetteer/site';
 import type { RoadHead } from '../graph/roadHeads';
 import type { TrailGraph } from '../graph/trailGraph';
-import { addTo, remembered } from '../collections';
-import { isInside, type Area } from '../sources/curated';
+import { addTo, groupBy, remembered } from '../collections';
+import { isInside, type Curated } from '../sources/curated';
 
 /** A node that a hike might begin at. */
 export interface Start extends Located {
@@ -28,10 +28,13 @@ export interface Starts {
     /** Whether a road, a car park, a stop or a station is at the node. */
     has(node: number): boolean;
     at(node: number): Start;
+    /** The mountains whose usual courses start at `node`. */
+    getUsualMountainIds(node: number): string[];
 }
 
 const AROUND_M = 300;
 const REMOTE_ABOVE_M = { noRoad: 1200, roughRoad: 1500 };
+const RESORT_NAME = /温泉|鉱泉|公園|[のノ]森$|高原|牧場|キャンプ|スキー場|ダム|[神寺]社?$/;
 const LONGEST_DRIVE_KM = 30;
 
 function signsOf(here: Located, around: Site[], own: Site[], head: RoadHead | undefined) {
@@ -56,8 +59,12 @@ function signsOf(here: Located, around: Site[], own: Site[], head: RoadHead | un
         beds: any(within(250, 'lodging', 'hut', 'camp')),
         pass: any(within(200, 'pass')),
         shrine: any(within(250, 'shrine')),
+        nearParking: any(within(AROUND_M, 'parking')),
+        hamlet: any(within(AROUND_M, 'hamlet')),
+        resort: any(around.filter(({ name }) => name && RESORT_NAME.test(name))),
         leavesRoad: Number(head !== undefined && head.road !== 'none'),
         deadEnd: Number(head?.road === 'none'),
+        isolated: Number(head?.isolated === true),
         roadEnds: Number(head?.roadEnds === true),
         throughRoad: Number(head?.road === 'major'),
         serviceRoad: Number(head?.road === 'service'),
@@ -79,18 +86,29 @@ export function isRemote({ signs, around, eleM, barred }: Start): boolean {
     const hasTransport = signs.parking || signs.bus || signs.isRopeway || signs.isStation;
     const hasRoad = signs.leavesRoad && !signs.forestRoad && !signs.serviceRoad;
     if (hasTransport || hasRoad) return false;
+    if (signs.isolated && !signs.trailhead && !signs.hamlet) return true;
     const isHigh =
         !signs.trailhead && eleM > REMOTE_ABOVE_M[signs.leavesRoad ? 'roughRoad' : 'noRoad'];
     return isHigh || around.some(({ kind }) => kind === 'hut');
 }
 
+/** Whether a paved public road connects `start` to a through road. */
+export function isOnPublicRoad({ signs, barred }: Start): boolean {
+    return (
+        signs.leavesRoad > 0 && !signs.forestRoad && !signs.serviceRoad && !signs.noDrive && !barred
+    );
+}
+
+export const hasTransit = ({ signs }: Start) => signs.bus + signs.isStation + signs.isRopeway > 0;
+
 export function findStarts(
     graph: TrailGraph,
     heads: readonly RoadHead[],
-    sites: readonly Site[],
-    sitesNear: Nearby<Site>,
-    noStarts: readonly Area[]
+    allSites: readonly Site[],
+    { noStarts, usualCourses }: Curated
 ): Starts {
+    const sites = allSites.filter(({ fromPublishedRoutes }) => !fromPublishedRoutes);
+    const sitesNear = indexPoints(sites);
     const headAt = new Map(heads.map((head) => [graph.nodeOf(head), head]));
     const sitesAt = new Map<number | undefined, Site[]>();
     for (const site of sites) {
@@ -100,6 +118,8 @@ export function findStarts(
             graph.ways[graph.network.exits[graph.network.firstExit[node]] >> 1].road !== 'none';
         if (isArrival(site) || (site.kind === 'gate' && isOnRoad)) addTo(sitesAt, node, site);
     }
+
+    const usualByNode = groupBy(usualCourses, ({ trailhead }) => graph.nodeOf(trailhead));
 
     function describe(node: number): Start {
         const [lon, lat, eleM] = graph.positionOf(node);
@@ -111,5 +131,6 @@ export function findStarts(
     return {
         has: (node) => headAt.has(node) || sitesAt.has(node),
         at: remembered(describe),
+        getUsualMountainIds: (node) => usualByNode.get(node)?.map(({ id }) => id) ?? [],
     };
 }

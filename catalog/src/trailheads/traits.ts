@@ -1,4 +1,5 @@
 import type { Mountain } from '@yamashiori/core/catalog/model';
+import { sumOf } from '../collections';
 import type { Country } from '../country';
 import { metresOf, minutesOf, type Walk } from '../graph/walk';
 import { isFootpath, type Way } from '../graph/way';
@@ -6,7 +7,7 @@ import { amenityOf, type Start } from './starts';
 
 /** What the model weighs: the start's signs, the walk's length and ground, and better starts passed. */
 export function traitsOf(
-    { graph, starts, summitAt }: Country,
+    { graph, starts, summitAt, waymarkCounts }: Country,
     mountain: Mountain,
     start: Start,
     up: Walk
@@ -17,11 +18,13 @@ export function traitsOf(
         amenity: 0,
         throughRoad: 0,
         lastRoadM: 0,
+        parkingM: 0,
         trailhead: 0,
         summits: 0,
         famousSummit: 0,
     };
     let [walkedM, roadFirstM, fallM, eleM, highestM] = [0, 0, 0, start.eleM, start.eleM];
+    let lowestM = start.eleM;
     for (const arc of up) {
         const way = graph.ways[arc >> 1];
         if (roadFirstM === walkedM && !isFootpath(way)) roadFirstM += graph.lengthM[way.id];
@@ -29,6 +32,7 @@ export function traitsOf(
         const node = graph.network.arcHead[arc];
         const nextM = graph.positionOf(node)[2] ?? eleM;
         fallM += Math.max(0, eleM - nextM);
+        lowestM = Math.min(lowestM, nextM);
         highestM = Math.max(highestM, (eleM = nextM));
         if (walkedM < 300 || lengthM - walkedM < 400) continue;
         const summit = summitAt(node);
@@ -37,6 +41,7 @@ export function traitsOf(
         if (!starts.has(node)) continue;
         const later = starts.at(node);
         const { leavesRoad, forestRoad, serviceRoad, noDrive, throughRoad } = later.signs;
+        if (later.signs.parking) passed.parkingM = walkedM;
         passed.amenity = Math.max(passed.amenity, amenityOf(later));
         passed.trailhead = Math.max(passed.trailhead, later.signs.isTrailhead);
         passed.throughRoad = Math.max(passed.throughRoad, throughRoad);
@@ -62,6 +67,14 @@ export function traitsOf(
         passed.famousSummit,
         Math.log(Math.max(20, eleM - start.eleM) / 500),
         Math.min(1, amenityOf(start)),
+        Math.log1p(sumOf(up, (arc) => waymarkCounts[arc >> 1])),
+        Math.log1p((share(isFootpath) * lengthM) / 500),
+        Number(roadFirstM === 0),
+        Math.log1p(Math.max(0, start.eleM - lowestM) / 30),
+        ((eleM - start.eleM) / lengthM) * 5,
+        Number(passed.amenity > amenityOf(start)),
+        Number(passed.parkingM > 0),
+        Number(start.signs.isStation && roadFirstM < 3000),
         share((way) => way.kind === 'paved') * 2,
         share((way) => way.kind === 'forest_road') * 2,
         share((way) => way.mappedBy === 'osm') * 2,

@@ -157,3 +157,8 @@ test('a closed summit, or a step across the country, is refused', async () => {
     await expect(sketchThrough('昭和新山')).rejects.toThrow('summitClosed');
     await expect(sketchThrough('高尾山', '槍ヶ岳')).rejects.toThrow('tooFar');
 });
+
+test('Back the same way on 富士山 takes the descent trail', async () => {
+    const ascent = await sketchThrough('富士スバルライン五合目', '富士山');
+    expect(retrace(ascent)).toBeNull();
+});

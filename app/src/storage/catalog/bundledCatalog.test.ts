@@ -28,7 +28,7 @@ test('reaches all of Japan in under 40 MB', async () => {
     const standard = lists.flat().filter(({ source }) => source === 'standard');
     const famous = await catalog.mountains((await catalog.lists())[0].mountainIds);
     const trailheads = (await catalog.placesIn([122, 20, 154, 46])).filter(
-        ({ kind, name }) => kind === 'trailhead' && name && !name.endsWith('付近')
+        ({ kind, name }) => kind === 'trailhead' && name && !/付近|[東西南北]側/.test(name)
     );
     expect(statSync(join(__dirname, '../../../assets/catalog.db')).size).toBeLessThan(40e6);
     expect(lists.length).toBeGreaterThanOrEqual(3000);
@@ -60,6 +60,52 @@ test('only published routes have a grade, and none graded A to C is expert', asy
         )
     ).toEqual([]);
 });
+
+test('a footpath that only D and E routes use is expert', async () => {
+    const graded = (await allLists()).flat().filter(({ difficulty }) => difficulty);
+    const courses = await Promise.all(graded.map(({ id }) => catalog.course(id)));
+    const ordinaryVertices = new Set(
+        courses.filter(({ difficulty }) => difficulty < 'D').flatMap(({ line }) => line.map(String))
+    );
+    const unmarked = courses.filter(({ difficulty, line, stretches, checkpoints }) => {
+        // Each course inserts vertices of its own at its checkpoints.
+        const inserted = new Set(checkpoints.map(({ lineIndex }) => line[lineIndex]));
+        const unmarkedVertices = stretches
+            .filter(({ kind, expert }) => !expert && (kind === 'path' || kind === 'chain'))
+            .flatMap(({ fromIndex, toIndex }) => line.slice(fromIndex, toIndex + 1))
+            .filter((vertex) => !inserted.has(vertex));
+        return (
+            difficulty >= 'D' &&
+            unmarkedVertices.some((vertex) => !ordinaryVertices.has(String(vertex)))
+        );
+    });
+    expect(unmarked.map(({ id }) => id)).toEqual([]);
+});
+
+test('"Other" holds 1,500 mountains', async () => {
+    expect(await catalog.mountainIds('other')).toHaveLength(1500);
+});
+
+test.each(['槍ヶ岳', '剱岳', '北岳', '高尾山'])(
+    'the profile of %s reaches its surveyed height',
+    async (name) => {
+        const [{ line }] = await wholeCourses(name);
+        expect(Math.max(...line.map((position) => position[2]))).toBe(
+            (await find(name)).elevationM
+        );
+    }
+);
+
+test.each(['剱岳', '立山', '奥大日岳'])(
+    'no course on %s enters the closed 地獄谷',
+    async (name) => {
+        const fumaroles = [137.5943, 36.5839];
+        const distancesM = (await wholeCourses(name)).map(
+            ({ line }) => projectOnLine(line, fumaroles).distanceM
+        );
+        expect(Math.min(...distancesM)).toBeGreaterThan(150);
+    }
+);
 
 test.each([
     ['甲斐駒ヶ岳', 2967],
@@ -116,6 +162,15 @@ test.each([
     ['巻機山', { via: '井戸尾根', expert: false }],
     ['塩見岳', { startName: '鳥倉林道ゲート' }],
     ['平ヶ岳', { startName: '鷹ノ巣登山口' }],
+    ['両神山', { via: '表参道', expert: false }],
+    ['幌尻岳', { startName: '二岐沢出合' }],
+    ['光岳', { startName: '芝沢ゲート付近' }],
+    ['聖岳', { startName: '芝沢ゲート付近' }],
+    ['針ノ木岳', { startName: '扇沢', via: '針ノ木雪渓' }],
+    ['大崩山', { via: '湧塚尾根・坊主尾根', shape: 'loop' }],
+    ['越百山', { startName: '伊奈川ダム' }],
+    ['八海山', { startName: '八海山ロープウェー山頂駅', expert: true }],
+    ['南木曽岳', { shape: 'loop' }],
 ])('the first course of %s is %j', async (name, expected) => {
     expect((await wholeCourses(name))[0]).toMatchObject(expected);
 });
@@ -158,9 +213,21 @@ test.each([
     ['八経ヶ岳', '双門コース'],
     ['利尻山', '親不知子不知'],
     ['戸隠山', '戸隠西岳P1尾根'],
+    ['両神山', '七滝沢コース'],
+    ['甲斐駒ヶ岳', '甲斐駒ヶ岳直登ルート'],
+    ['八海山', 'オカメノゾキ'],
 ])('near %s, %s is expert', async (name, hazardName) => {
     const trails = await catalog.trailsIn(boundsAround(lngLatOf(await find(name)), 3000));
     expect(trails.some((trail) => trail.expert && trail.hazardName === hazardName)).toBe(true);
+});
+
+test.each([
+    ['伊吹山', '伊吹山南側登山道'],
+    ['栗駒山', '須川コース（昭和湖周辺）'],
+    ['木曽駒ヶ岳', '中御所登山道'],
+])('near %s, %s is closed', async (name, hazardName) => {
+    const trails = await catalog.trailsIn(boundsAround(lngLatOf(await find(name)), 3000));
+    expect(trails.some((trail) => trail.closed && trail.hazardName === hazardName)).toBe(true);
 });
 
 test("Fuji's four routes come first, and each comes down on its own side", async () => {
