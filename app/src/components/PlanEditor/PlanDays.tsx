@@ -1,13 +1,18 @@
-import { summitDateOf } from '@yamashiori/core/plan/timetable';
-import { Fragment } from 'react';
+import type { DraftPlan } from '@yamashiori/core/plan/model';
+import { summitDateOf, type Timetable } from '@yamashiori/core/plan/timetable';
+import { Fragment, memo, useDeferredValue } from 'react';
 import { PlanDayWeather } from '../Weather/PlanDayWeather';
 import { DayCard } from './DayCard';
 import { useEditedPlan } from './EditedPlan';
 import { NightCard } from './NightCard';
 import { TurnBackCard } from './TurnBackCard';
 
-export function PlanDays() {
-    const { draft, timetable } = useEditedPlan();
+interface DayCardsProps {
+    draft: DraftPlan;
+    timetable: Timetable;
+}
+
+const DayCards = memo(function DayCards({ draft, timetable }: DayCardsProps) {
     const { course, checkpoints, lastRide } = draft;
     const { mountainId } = course;
     return (
@@ -31,4 +36,10 @@ export function PlanDays() {
             <TurnBackCard timetable={timetable} lastRide={lastRide} />
         </>
     );
+});
+
+/** The clocks follow an edit at once, through context. The cards around them are deferred. */
+export function PlanDays() {
+    const deferredPlan = useDeferredValue(useEditedPlan());
+    return <DayCards {...deferredPlan} />;
 }
