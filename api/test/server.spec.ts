@@ -93,6 +93,15 @@ test('a loaded file is served as three days, with the sun and cache headers', as
     await server.get(JONEN).expect('Cache-Control', 'public, max-age=60');
 });
 
+test('a response cached before midnight is not served after it', async () => {
+    const server = await start();
+    await server.load({ 'a.json': issue(3, 11) });
+    setClock('2024-08-03T23:59:59+09:00');
+    await server.get(JONEN).expect(200);
+    setClock('2024-08-04T00:00:01+09:00');
+    expect((await server.get(JONEN)).body[0].date).toBe('2024-08-04');
+});
+
 test('loading again changes nothing, and an older issue never replaces a newer one', async () => {
     const server = await start();
     await server.load({ 'a.json': issue(3, 11, { code: '100' }) });

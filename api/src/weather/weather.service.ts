@@ -21,20 +21,6 @@ export class WeatherService {
         ttl: CACHE_MS,
     });
 
-    /** The sun is the costliest part of an answer, and the app asks only about summits. */
-    private readonly sun = new LRUCache<
-        string,
-        Pick<WeatherDay, 'sunrise' | 'sunset'>,
-        Parameters<typeof daylightOn>
-    >({
-        max: 10_000,
-        ttl: HOUR_MS,
-        memoMethod(_key, _stale, { context }) {
-            const { sunriseAt, sunsetAt } = daylightOn(...context);
-            return { sunrise: japanIso(sunriseAt), sunset: japanIso(sunsetAt) };
-        },
-    });
-
     constructor(
         private readonly areas: AreaService,
         private readonly forecasts: ForecastService
@@ -60,10 +46,10 @@ export class WeatherService {
                 'No current forecast has been loaded for this area'
             );
         }
-        return days.map((day) => ({
-            ...day,
-            ...this.sun.memo(`${day.date} ${point[0]} ${point[1]}`, { context: [day.date, point] }),
-        }));
+        return days.map((day) => {
+            const { sunriseAt, sunsetAt } = daylightOn(day.date, point);
+            return { ...day, sunrise: japanIso(sunriseAt), sunset: japanIso(sunsetAt) };
+        });
     }
 
     private async read(dates: string[], area: Area, stations: Station[]): Promise<AgencyDay[]> {
